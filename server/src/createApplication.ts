@@ -1,0 +1,38 @@
+import { NestFactory } from "@nestjs/core";
+import type { NestExpressApplication } from "@nestjs/platform-express";
+import compression from "compression";
+import type { NextFunction, Request, Response } from "express";
+import helmet from "helmet";
+import type { Logger } from "pino";
+import { AppModule } from "./AppModule.js";
+import { MAX_JSON_BODY_BYTES } from "./config/limits.js";
+import type { ServerConfig } from "./config/ServerConfig.js";
+import { ApiErrorFilter } from "./http/ApiErrorFilter.js";
+import { createValidationPipe } from "./http/createValidationPipe.js";
+import { createNestLogger, createRequestLogger } from "./http/logging.js";
+
+/** Builds the application with its middleware. The caller starts it with `listen`. */
+export async function createApplication(
+  config: ServerConfig,
+  logger: Logger,
+): Promise<NestExpressApplication> {
+  const application = await NestFactory.create<NestExpressApplication>(AppModule.forRoot(config), {
+    logger: createNestLogger(logger),
+    bodyParser: false,
+    abortOnError: false,
+  });
+  application.set("trust proxy", config.trustedProxyCount);
+  // Routes that can be cached set their own ETag and Cache-Control.
+  application.set("etag", false);
+  application.use(createRequestLogger(logger), setDefaultHeaders, helmet(), compression());
+  application.useBodyParser("json", { limit: MAX_JSON_BODY_BYTES });
+  application.useGlobalPipes(createValidationPipe());
+  application.useGlobalFilters(new ApiErrorFilter());
+  return application;
+}
+
+function setDefaultHeaders(_request: Request, response: Response, next: NextFunction): void {
+  response.setHeader("X-Server-Time", Date.now());
+  response.setHeader("Cache-Control", "no-store");
+  next();
+}
