@@ -1,0 +1,32 @@
+import type { DeviceAdapters } from "../device/adapters";
+import { ApiClient } from "../protocol/ApiClient";
+import { DocumentStorage } from "../storage/DocumentStorage";
+import { PreferencesService } from "./preferences/PreferencesService";
+import { SyncService } from "./sync/SyncService";
+
+export interface Services {
+  readonly device: DeviceAdapters;
+  readonly documents: DocumentStorage;
+  readonly api: ApiClient;
+  readonly sync: SyncService;
+  readonly preferences: PreferencesService;
+}
+
+/** The composition root. Resolves once the data that the first screen needs is loaded. */
+export async function createServices(device: DeviceAdapters): Promise<Services> {
+  const documents = new DocumentStorage(device.values, device.createId);
+  const api = new ApiClient(device);
+  const sync = new SyncService(device, documents);
+  const preferences = new PreferencesService(documents);
+
+  await Promise.all([sync.lastSyncAt.load(), preferences.load()]);
+  sync.start();
+
+  return {
+    device,
+    documents,
+    api,
+    sync,
+    preferences,
+  };
+}
