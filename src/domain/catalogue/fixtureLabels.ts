@@ -1,0 +1,26 @@
+import type { FixtureType } from "./fixture";
+
+export const FIXTURE_TYPE_LABELS: Readonly<Record<FixtureType, string>> = {
+  moving_head: "Moving head",
+  wash: "Wash",
+  spot: "Spot",
+  beam: "Beam",
+  profile: "Profile",
+  par: "PAR",
+  led_bar: "LED bar",
+  strobe: "Strobe",
+  other: "Other",
+};
+
+const MAX_LISTED_FOOTPRINTS = 3;
+
+export function formatWatts(powerW: number): string {
+  return `${powerW.toLocaleString("en-GB")} W`;
+}
+
+/** Formats ascending `footprints` as "14 / 25 ch", or as a range such as "3–48 ch" when there are many. */
+export function formatFootprints(footprints: readonly number[]): string {
+  return footprints.length > MAX_LISTED_FOOTPRINTS
+    ? `${footprints[0]}–${footprints[footprints.length - 1]} ch`
+    : `${footprints.join(" / ")} ch`;
+}
