@@ -1,0 +1,5 @@
+import { Module } from "@nestjs/common";
+import { MediaController } from "./MediaController.js";
+
+@Module({ controllers: [MediaController] })
+export class MediaModule {}
