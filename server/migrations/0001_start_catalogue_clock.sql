@@ -1,0 +1,1 @@
+INSERT INTO "catalogue_clock" ("stamp") VALUES ('epoch');
