@@ -2,6 +2,7 @@ import { Controller, Get, Param, Query, Res } from "@nestjs/common";
 import { ApiOkResponse, ApiOperation } from "@nestjs/swagger";
 import type { Response } from "express";
 import { z } from "zod";
+import { Public } from "../auth/authDecorators.js";
 import { sendGzippedJson } from "../http/gzippedJson.js";
 import { BrandDownloadCache } from "./BrandDownloadCache.js";
 import {
@@ -13,6 +14,7 @@ import {
 import { CatalogueService } from "./CatalogueService.js";
 import { IndexCache } from "./IndexCache.js";
 
+@Public()
 @Controller("catalogue")
 export class CatalogueController {
   constructor(

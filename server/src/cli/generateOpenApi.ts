@@ -17,6 +17,7 @@ const description = new DocumentBuilder()
   .setTitle("Rigbook API")
   .setVersion("1.0.0")
   .addBearerAuth({ type: "http", scheme: "bearer", bearerFormat: "opaque" })
+  .addSecurityRequirements("bearer")
   .addGlobalResponse({ status: "default", description: "Error", standardSchema: errorResponseSchema })
   .build();
 const document = SwaggerModule.createDocument(application, description);

@@ -1,9 +1,11 @@
 import { Controller, Get } from "@nestjs/common";
 import { ApiOkResponse } from "@nestjs/swagger";
 import { sql } from "drizzle-orm";
+import { Public } from "../auth/authDecorators.js";
 import { Database } from "../database/Database.js";
 import { OK_RESPONSE, type OkResponse, okResponseSchema } from "../http/commonSchemas.js";
 
+@Public()
 @Controller("health")
 export class HealthController {
   constructor(private readonly database: Database) {}

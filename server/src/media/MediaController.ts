@@ -2,12 +2,14 @@ import { promisify } from "node:util";
 import { Controller, Get, HttpException, HttpStatus, Param, Res } from "@nestjs/common";
 import { ApiOkResponse, ApiOperation, ApiPartialContentResponse } from "@nestjs/swagger";
 import type { Response } from "express";
+import { Public } from "../auth/authDecorators.js";
 import { ServerConfig } from "../config/ServerConfig.js";
 import { ApiError } from "../http/ApiError.js";
 import { getRelativePath, isFileKey } from "./fileKeys.js";
 
 const FILE_CONTENT = { "*/*": { schema: { type: "string", format: "binary" } } };
 
+@Public()
 @Controller("media")
 export class MediaController {
   constructor(private readonly config: ServerConfig) {}

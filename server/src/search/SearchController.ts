@@ -6,8 +6,10 @@ import {
   type SearchResult,
   searchResultSchema,
 } from "./searchSchemas.js";
+import { Public } from "../auth/authDecorators.js";
 import { SearchService } from "./SearchService.js";
 
+@Public()
 @Controller("search")
 export class SearchController {
   constructor(private readonly searchService: SearchService) {}

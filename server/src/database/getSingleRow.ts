@@ -1,0 +1,6 @@
+/** Returns the row of a statement that always yields exactly one, such as an upsert with RETURNING. */
+export function getSingleRow<Row>(rows: readonly Row[]): Row {
+  const [row] = rows;
+  if (row === undefined || rows.length > 1) throw new Error(`Expected 1 row, received ${rows.length}.`);
+  return row;
+}
