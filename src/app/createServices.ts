@@ -1,6 +1,8 @@
 import type { DeviceAdapters } from "../device/adapters";
 import { ApiClient } from "../protocol/ApiClient";
 import { DocumentStorage } from "../storage/DocumentStorage";
+import { DipSettingsService } from "./dip/DipSettingsService";
+import { CompareService } from "./compare/CompareService";
 import { PreferencesService } from "./preferences/PreferencesService";
 import { SyncService } from "./sync/SyncService";
 
@@ -10,6 +12,8 @@ export interface Services {
   readonly api: ApiClient;
   readonly sync: SyncService;
   readonly preferences: PreferencesService;
+  readonly compare: CompareService;
+  readonly dipSettings: DipSettingsService;
 }
 
 /** The composition root. Resolves once the data that the first screen needs is loaded. */
@@ -18,8 +22,10 @@ export async function createServices(device: DeviceAdapters): Promise<Services> 
   const api = new ApiClient(device);
   const sync = new SyncService(device, documents);
   const preferences = new PreferencesService(documents);
+  const dipSettings = new DipSettingsService(documents);
+  const compare = new CompareService(documents);
 
-  await Promise.all([sync.lastSyncAt.load(), preferences.load()]);
+  await Promise.all([sync.lastSyncAt.load(), preferences.load(), compare.load(), dipSettings.load()]);
   sync.start();
 
   return {
@@ -28,5 +34,7 @@ export async function createServices(device: DeviceAdapters): Promise<Services> 
     api,
     sync,
     preferences,
+    compare,
+    dipSettings,
   };
 }

@@ -1,7 +1,6 @@
+import { UNIVERSE_SIZE } from "../dmx/address";
 import type { DipLayout } from "./dipLayout";
 import { encodeAddress, getMaxAddress, type OnSwitches } from "./dipSwitches";
-
-const LAST_UNIVERSE_ADDRESS = 512;
 
 export type DipAddressResult =
   | { readonly isValid: true; readonly address: number; readonly onSwitches: OnSwitches }
@@ -32,7 +31,7 @@ export function parseDipAddress(text: string, layout: DipLayout): DipAddressResu
 
 /** Returns a caution for an `address` that ten switches can select but no console can send. */
 export function getAddressNote(address: number): string | null {
-  return address > LAST_UNIVERSE_ADDRESS ? `A DMX universe ends at ${LAST_UNIVERSE_ADDRESS}.` : null;
+  return address > UNIVERSE_SIZE ? `A DMX universe ends at ${UNIVERSE_SIZE}.` : null;
 }
 
 /** Returns `address + step`, or null when the result is outside the range of `layout`. */

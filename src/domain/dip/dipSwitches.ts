@@ -1,3 +1,4 @@
+import { formatList } from "../format/text";
 import { type DipLayout, isFunctionSwitch } from "./dipLayout";
 
 /** The numbers of the switches that are on, in ascending order. */
@@ -45,16 +46,10 @@ export function toggleSwitch(onSwitches: OnSwitches, switchNumber: number): OnSw
     : [...onSwitches, switchNumber].sort((first, second) => first - second);
 }
 
-/** Formats the switch numbers as "1, 3 and 6". */
-export function formatSwitchList(onSwitches: OnSwitches): string {
-  if (onSwitches.length < 2) return onSwitches.join("");
-  return `${onSwitches.slice(0, -1).join(", ")} and ${onSwitches[onSwitches.length - 1]}`;
-}
-
 /** Formats the switches as "Switches 1, 3 and 6 on". */
 export function describeSwitches(onSwitches: OnSwitches): string {
   if (onSwitches.length === 0) return "All switches off";
-  return `${onSwitches.length === 1 ? "Switch" : "Switches"} ${formatSwitchList(onSwitches)} on`;
+  return `${onSwitches.length === 1 ? "Switch" : "Switches"} ${formatList(onSwitches)} on`;
 }
 
 /** Formats the arithmetic as "1 + 4 + 32 = 37", with a last term of 1 when `layout` counts from zero. */

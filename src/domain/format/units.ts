@@ -37,6 +37,13 @@ export function formatWatts(powerW: number | null): string {
   return powerW === null ? NOT_LISTED : `${formatNumber(powerW, 1)} W`;
 }
 
+export function formatLength(lengthMm: number | null, unitSystem: UnitSystem): string {
+  if (lengthMm === null) return NOT_LISTED;
+  return unitSystem === "metric"
+    ? `${formatNumber(lengthMm)} mm`
+    : `${formatNumber(lengthMm / MILLIMETRES_PER_INCH, 1)} in`;
+}
+
 /** "302 × 360 × 302 mm", with "?" for a side that is not listed. */
 export function formatDimensions({ widthMm, heightMm, depthMm }: Dimensions, unitSystem: UnitSystem): string {
   const sidesMm = [widthMm, heightMm, depthMm];
