@@ -3,6 +3,7 @@ import { ApiClient } from "../protocol/ApiClient";
 import { DocumentStorage } from "../storage/DocumentStorage";
 import { DipSettingsService } from "./dip/DipSettingsService";
 import { CompareService } from "./compare/CompareService";
+import { PlanService } from "./plans/PlanService";
 import { PreferencesService } from "./preferences/PreferencesService";
 import { SyncService } from "./sync/SyncService";
 
@@ -14,6 +15,7 @@ export interface Services {
   readonly preferences: PreferencesService;
   readonly compare: CompareService;
   readonly dipSettings: DipSettingsService;
+  readonly plans: PlanService;
 }
 
 /** The composition root. Resolves once the data that the first screen needs is loaded. */
@@ -24,6 +26,7 @@ export async function createServices(device: DeviceAdapters): Promise<Services> 
   const preferences = new PreferencesService(documents);
   const dipSettings = new DipSettingsService(documents);
   const compare = new CompareService(documents);
+  const plans = new PlanService(device, documents);
 
   await Promise.all([sync.lastSyncAt.load(), preferences.load(), compare.load(), dipSettings.load()]);
   sync.start();
@@ -36,5 +39,6 @@ export async function createServices(device: DeviceAdapters): Promise<Services> 
     preferences,
     compare,
     dipSettings,
+    plans,
   };
 }
