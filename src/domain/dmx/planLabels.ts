@@ -1,0 +1,106 @@
+import { formatCount, formatNumber } from "../format/numbers";
+import { formatList } from "../format/text";
+import { formatWatts, formatWeight, type UnitSystem } from "../format/units";
+import { UNIVERSE_SIZE } from "./address";
+import type { CatalogueChange, ComparedField } from "./fixtureSnapshot";
+import { MAX_PARTNER_COUNT } from "./intersections";
+import type { FixtureSnapshot, PlanRow } from "./plan";
+import type { PlanAnalysis } from "./planAnalysis";
+import type { PlanLimitError } from "./PlanLimitError";
+import type { PlanTotals } from "./planTotals";
+
+export const NO_POSITION_LABEL = "No position";
+export const OVERFLOW_LABEL = `Ends past ${UNIVERSE_SIZE}`;
+
+/** "Standard · 16 ch", or "Custom · 16 ch". */
+export function formatMode({ modeName, footprint }: FixtureSnapshot): string {
+  return `${modeName || "Custom"} · ${footprint} ch`;
+}
+
+/** "Sharpy (LX1)"; the position tells rows of one fixture apart. */
+export function formatRowName({ fixtureName, position }: PlanRow): string {
+  return position ? `${fixtureName} (${position})` : fixtureName;
+}
+
+/** "#101–108", or null when `row` has no fixture numbers. */
+export function formatFixtureNumbers({ firstFixtureNumber, quantity }: PlanRow): string | null {
+  if (firstFixtureNumber === null) return null;
+  return quantity === 1
+    ? `#${firstFixtureNumber}`
+    : `#${firstFixtureNumber}–${firstFixtureNumber + quantity - 1}`;
+}
+
+/** "950 W", "11.4 kW". */
+export function formatTotalPower(powerW: number | null): string {
+  return powerW !== null && powerW >= 10_000 ? `${formatNumber(powerW / 1000, 1)} kW` : formatWatts(powerW);
+}
+
+export function formatAmps(amps: number): string {
+  return `${formatNumber(amps, 1)} A`;
+}
+
+/** "Power: 3 fixtures not listed". Empty when every unit has both figures. */
+export function describeUnlistedFigures({ powerW, weightKg }: PlanTotals): string[] {
+  const describeCount = (figure: string, unitCount: number): string[] =>
+    unitCount === 0 ? [] : [`${figure}: ${formatCount(unitCount, "fixture")} not listed`];
+  return [
+    ...describeCount("Power", powerW.unlistedUnitCount),
+    ...describeCount("Weight", weightKg.unlistedUnitCount),
+  ];
+}
+
+/** A full list of partners may be truncated, so its last name is replaced with "others". */
+function formatPartners(partners: readonly PlanRow[]): string {
+  const names = [...new Set(partners.slice(0, MAX_PARTNER_COUNT - 1).map(formatRowName))];
+  return formatList(partners.length < MAX_PARTNER_COUNT ? names : [...names, "others"]);
+}
+
+/** Returns the address errors of `row`: "Overlaps MAC Aura", "Ends past 512". */
+export function describeAddressErrors(row: PlanRow, analysis: PlanAnalysis): string[] {
+  const partners = analysis.overlaps.get(row.id);
+  return [
+    ...(partners ? [`Overlaps ${formatPartners(partners)}`] : []),
+    ...(analysis.overflowingRows.includes(row) ? [OVERFLOW_LABEL] : []),
+  ];
+}
+
+export function describeDuplicateNumbers(row: PlanRow, analysis: PlanAnalysis): string | null {
+  const partners = analysis.duplicateNumbers.get(row.id);
+  return partners ? `Shares fixture numbers with ${formatPartners(partners)}` : null;
+}
+
+/** "2 rows overlap and 1 row ends past 512", or null when every address is valid. */
+export function summariseAddressErrors({ overlaps, overflowingRows }: PlanAnalysis): string | null {
+  const clauses = [
+    ...(overlaps.size > 0 ? [`${formatNumber(overlaps.size)} rows overlap`] : []),
+    ...(overflowingRows.length > 0
+      ? [`${formatCount(overflowingRows.length, "row ends", "rows end")} past ${UNIVERSE_SIZE}`]
+      : []),
+  ];
+  return clauses.length > 0 ? formatList(clauses) : null;
+}
+
+export function describeCatalogueChange(
+  snapshot: FixtureSnapshot,
+  change: CatalogueChange,
+  unitSystem: UnitSystem,
+): string {
+  if (change.kind === "fixtureRemoved") return "No longer listed in the catalogue";
+  if (change.kind === "modeMissing")
+    return `Mode “${snapshot.modeName}” was renamed or removed in the catalogue`;
+  const { current } = change;
+  const clausesByField: Record<ComparedField, string> = {
+    footprint: `${formatCount(current.footprint, "channel")} (was ${snapshot.footprint})`,
+    modeName: `this mode as “${current.modeName}”`,
+    powerW: current.powerW === null ? "no power figure" : formatWatts(current.powerW),
+    weightKg: current.weightKg === null ? "no weight" : formatWeight(current.weightKg, unitSystem),
+  };
+  return `The catalogue now lists ${formatList(change.fields.map((field) => clausesByField[field]))}`;
+}
+
+export function describePlanLimit({ limit, maximum }: PlanLimitError): string {
+  if (limit === "pdfUnits") {
+    return `A PDF holds up to ${formatNumber(maximum)} fixtures. Export a CSV or split the plan.`;
+  }
+  return `A plan holds up to ${formatNumber(maximum)} ${limit === "rows" ? "rows" : "fixtures"}. Start another plan for the rest.`;
+}
