@@ -1,4 +1,5 @@
 import { type DynamicModule, Module } from "@nestjs/common";
+import { AccountModule } from "./accounts/AccountModule.js";
 import { AuthModule } from "./auth/AuthModule.js";
 import { CatalogueModule } from "./catalogue/CatalogueModule.js";
 import type { ServerConfig } from "./config/ServerConfig.js";
@@ -8,7 +9,7 @@ import { MediaModule } from "./media/MediaModule.js";
 import { SearchModule } from "./search/SearchModule.js";
 
 @Module({
-  imports: [AuthModule, HealthModule, CatalogueModule, SearchModule, MediaModule],
+  imports: [AccountModule, AuthModule, HealthModule, CatalogueModule, SearchModule, MediaModule],
 })
 export class AppModule {
   static forRoot(config: ServerConfig): DynamicModule {

@@ -1,0 +1,12 @@
+import { Module } from "@nestjs/common";
+import { AccountSyncModule } from "../accountSync/AccountSyncModule.js";
+import { SupportModule } from "../support/SupportModule.js";
+import { AccountController } from "./AccountController.js";
+import { AccountService } from "./AccountService.js";
+
+@Module({
+  imports: [AccountSyncModule, SupportModule],
+  controllers: [AccountController],
+  providers: [AccountService],
+})
+export class AccountModule {}
