@@ -4,6 +4,7 @@ import { DocumentStorage } from "../storage/DocumentStorage";
 import { DipSettingsService } from "./dip/DipSettingsService";
 import { CompareService } from "./compare/CompareService";
 import { PlanService } from "./plans/PlanService";
+import { LiveProgressService } from "./live/LiveProgressService";
 import { PreferencesService } from "./preferences/PreferencesService";
 import { SyncService } from "./sync/SyncService";
 
@@ -13,6 +14,7 @@ export interface Services {
   readonly api: ApiClient;
   readonly sync: SyncService;
   readonly preferences: PreferencesService;
+  readonly live: LiveProgressService;
   readonly compare: CompareService;
   readonly dipSettings: DipSettingsService;
   readonly plans: PlanService;
@@ -27,6 +29,7 @@ export async function createServices(device: DeviceAdapters): Promise<Services> 
   const dipSettings = new DipSettingsService(documents);
   const compare = new CompareService(documents);
   const plans = new PlanService(device, documents);
+  const live = new LiveProgressService(documents, plans);
 
   await Promise.all([sync.lastSyncAt.load(), preferences.load(), compare.load(), dipSettings.load()]);
   sync.start();
@@ -37,6 +40,7 @@ export async function createServices(device: DeviceAdapters): Promise<Services> 
     api,
     sync,
     preferences,
+    live,
     compare,
     dipSettings,
     plans,

@@ -6,7 +6,7 @@ const RESOLUTION_WORDS = /\b(coarse|fine|msb|lsb|(8|16) bit)\b/g;
 const SYNONYMS: readonly (readonly [RegExp, string])[] = [
   [/\bcolour/g, "color"],
   [/^(master )?(dimmer|intensity)( intensity)?$/, "dimmer"],
-  [/^(shutter|strobe|(shutter|stopper) (and )?strobe|strobe shutter)$/, "shutter"],
+  [/^(shutter|strobe|(shutter|stopper|stop) (and )?strobe|strobe shutter)$/, "shutter"],
   [/^(unused|not used|reserved|empty)$/, "no function"],
 ];
 

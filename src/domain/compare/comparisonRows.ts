@@ -89,17 +89,6 @@ function compareFootprints(fixtures: readonly FixtureDetail[]): ComparisonSectio
   return { title: "DMX modes", note: null, rows };
 }
 
-function formatGobos({ hasGobos, goboWheelCount }: FixtureFeatures): string {
-  if (!hasGobos) return NO;
-  return goboWheelCount === null ? "Yes" : formatCount(goboWheelCount, "wheel");
-}
-
-function formatMovement({ movementAxes }: FixtureFeatures): string {
-  if (movementAxes.length === 2) return "Pan and tilt";
-  if (movementAxes.length === 0) return NO;
-  return movementAxes[0] === "pan" ? "Pan only" : "Tilt only";
-}
-
 function compareFeatures(fixtures: readonly FixtureDetail[]): ComparisonSection {
   const featureSets = fixtures.map(deriveFeatures);
   const compareFlag = (label: string, hasFeature: (features: FixtureFeatures) => boolean): ComparisonRow =>
@@ -113,14 +102,13 @@ function compareFeatures(fixtures: readonly FixtureDetail[]): ComparisonSection 
     rows: [
       createRow(
         "Colour mixing",
-        featureSets.map((features) => features.colourMixing ?? NO),
+        featureSets.map((features) => features.colourSystems.join(" or ") || NO),
       ),
       compareFlag("Zoom", (features) => features.hasZoom),
       compareFlag("Iris", (features) => features.hasIris),
-      createRow("Gobos", featureSets.map(formatGobos)),
+      compareFlag("Gobo wheels", (features) => features.hasGoboWheel),
       compareFlag("Prism", (features) => features.hasPrism),
       compareFlag("Framing", (features) => features.hasFraming),
-      createRow("Movement", featureSets.map(formatMovement)),
       compareFlag("16-bit movement", (features) => features.has16BitMovement),
     ],
   };
