@@ -94,6 +94,7 @@ export function buildSourceRecord(definition: FixtureDefinition): {
   const validModes = modes.filter(hasValidFootprint);
   if (validModes.length === 0) throw new ImportError(`no DMX mode has 1 to ${MAX_FOOTPRINT} channels`);
 
+  const figures = combineSpecifications(specifications);
   const record = parseSourceRecord({
     source,
     brand,
@@ -101,8 +102,8 @@ export function buildSourceRecord(definition: FixtureDefinition): {
     aliases,
     manuals,
     ipRating: findIpRating(name),
-    ...classifyFixture(name, categories),
-    ...combineSpecifications(specifications),
+    ...classifyFixture({ name, categories, hasLightSource: figures.lightSource !== null }),
+    ...figures,
     ...extractValueRangeSets(validModes),
   });
   const warnings = [

@@ -1,6 +1,6 @@
 import { type DefinitionChannel, getResolution } from "../definition.js";
 import type { ValueRange } from "../sourceRecord.js";
-import { normalizeName } from "../text.js";
+import { collapseWhitespace, normalizeName } from "../text.js";
 import { isDmxValue, MAX_DMX_VALUE, selectColours } from "../valueRanges.js";
 import { findChild, findChildren, type XmlElement } from "../xml.js";
 
@@ -14,6 +14,7 @@ export interface QlcChannel extends Omit<DefinitionChannel, "resolution"> {
   readonly attribute: string;
 }
 
+const POSITION_ATTRIBUTES = ["Pan", "Tilt"];
 const FINE_WORDS = /fine\b|\blsb\b|\b16.?bit\b/i;
 const RESOLUTION_WORDS = new RegExp(`${FINE_WORDS.source}|\\b(coarse|msb|8.?bit)\\b`, "gi");
 
@@ -47,19 +48,20 @@ export function readChannel(element: XmlElement): QlcChannel {
   const group = findChild(element, "Group");
   const defaultValue = Number.parseInt(defaultText, 10);
   return {
-    function: name,
+    function: collapseWhitespace(name),
     defaultValue: isDmxValue(defaultValue) ? defaultValue : null,
     valueRanges: readValueRanges(element),
     isFlaggedFine: preset?.endsWith("Fine") === true || group?.attributes.Byte === "1",
     hasFineName: FINE_WORDS.test(name),
     baseName: normalizeName(name.replace(RESOLUTION_WORDS, "")),
-    attribute: preset?.replace(/^Position|Fine$/g, "") ?? group?.text ?? "",
+    attribute: preset?.replace(/^Position|Master|Fine$/g, "") ?? group?.text ?? "",
   };
 }
 
 /**
  * QLC+ does not link a fine channel to its coarse channel. The partner is the channel of the same base
  * name, or else the nearest unpaired predecessor of the same attribute, or else the direct predecessor.
+ * Returns -1 when the mode holds none.
  */
 function findCoarseIndex(
   channels: readonly QlcChannel[],
@@ -73,6 +75,8 @@ function findCoarseIndex(
     (channel, index) => isAvailable(channel, index) && channel.baseName === fine?.baseName,
   );
   if (namedIndex >= 0 || !fine?.isFlaggedFine) return namedIndex;
+  // Some files flag unrelated channels, such as a strobe, so the flag alone does not justify a partner.
+  if (!fine.hasFineName && !POSITION_ATTRIBUTES.includes(fine.attribute)) return -1;
   const predecessors = channels.slice(0, fineIndex);
   const attributeIndex = predecessors.findLastIndex(
     (channel, index) => isAvailable(channel, index) && channel.attribute === fine.attribute,

@@ -2,6 +2,7 @@ import type { DefinitionMode, FixtureDefinition } from "../definition.js";
 import { ImportError } from "../ImportError.js";
 import { assertWithinLimit, MAX_FOOTPRINT, MAX_MODE_COUNT } from "../limits.js";
 import type { Specifications } from "../specifications.js";
+import { collapseWhitespace } from "../text.js";
 import { findChild, findChildren, type XmlElement } from "../xml.js";
 import { assignResolutions, type QlcChannel, readChannel } from "./channels.js";
 
@@ -24,7 +25,10 @@ function readSpecifications(physical: XmlElement | undefined): Specifications {
 function readMode(element: XmlElement, channelsByName: ReadonlyMap<string, QlcChannel>): DefinitionMode {
   const name = element.attributes.Name ?? "";
   const slots = findChildren(element, "Channel")
-    .map(({ attributes, text }) => ({ index: Number(attributes.Number), channelName: text }))
+    .map(({ attributes, text }) => ({
+      index: Number(attributes.Number),
+      channelName: collapseWhitespace(text),
+    }))
     .sort((left, right) => left.index - right.index);
   assertWithinLimit(slots.length, MAX_FOOTPRINT, `the channel count of mode "${name}"`);
 
