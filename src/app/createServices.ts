@@ -1,11 +1,17 @@
 import type { DeviceAdapters } from "../device/adapters";
+import type { SupportTicket } from "../domain/account/supportTicket";
 import { ApiClient } from "../protocol/ApiClient";
 import { DocumentStorage } from "../storage/DocumentStorage";
+import { SessionService } from "./account/SessionService";
+import { registerSupportTickets } from "./account/supportTickets";
 import { DipSettingsService } from "./dip/DipSettingsService";
 import { CompareService } from "./compare/CompareService";
 import { PlanService } from "./plans/PlanService";
 import { LiveProgressService } from "./live/LiveProgressService";
 import { PreferencesService } from "./preferences/PreferencesService";
+import { ServerClock } from "./queue/ServerClock";
+import type { WriteChannel } from "./queue/writeKind";
+import { WriteQueue } from "./queue/WriteQueue";
 import { SyncService } from "./sync/SyncService";
 
 export interface Services {
@@ -13,6 +19,9 @@ export interface Services {
   readonly documents: DocumentStorage;
   readonly api: ApiClient;
   readonly sync: SyncService;
+  readonly session: SessionService;
+  readonly writeQueue: WriteQueue;
+  readonly supportTickets: WriteChannel<SupportTicket>;
   readonly preferences: PreferencesService;
   readonly live: LiveProgressService;
   readonly compare: CompareService;
@@ -25,13 +34,26 @@ export async function createServices(device: DeviceAdapters): Promise<Services> 
   const documents = new DocumentStorage(device.values, device.createId);
   const api = new ApiClient(device);
   const sync = new SyncService(device, documents);
+  const session = new SessionService(device.secrets, api, documents);
+  const clock = new ServerClock(device, api, documents);
+  const writeQueue = new WriteQueue({ documents, createId: device.createId, clock, sync, session });
+  session.registerAccountData(writeQueue);
+  const supportTickets = registerSupportTickets(writeQueue, api);
   const preferences = new PreferencesService(documents);
   const dipSettings = new DipSettingsService(documents);
   const compare = new CompareService(documents);
   const plans = new PlanService(device, documents);
   const live = new LiveProgressService(documents, plans);
 
-  await Promise.all([sync.lastSyncAt.load(), preferences.load(), compare.load(), dipSettings.load()]);
+  await session.load();
+  await Promise.all([
+    clock.load(),
+    writeQueue.load(),
+    sync.lastSyncAt.load(),
+    preferences.load(),
+    compare.load(),
+    dipSettings.load(),
+  ]);
   sync.start();
 
   return {
@@ -39,6 +61,9 @@ export async function createServices(device: DeviceAdapters): Promise<Services> 
     documents,
     api,
     sync,
+    session,
+    writeQueue,
+    supportTickets,
     preferences,
     live,
     compare,
