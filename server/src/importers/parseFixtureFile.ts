@@ -1,5 +1,7 @@
 import { win32 } from "node:path";
 import { buildSourceRecord, type FixtureDefinition } from "./definition.js";
+import { readArchiveEntry } from "./gdtf/archive.js";
+import { readGdtfDefinition } from "./gdtf/readGdtfDefinition.js";
 import { ImportError } from "./ImportError.js";
 import { assertWithinSize, MAX_DEFINITION_BYTES, MAX_GDTF_BYTES } from "./limits.js";
 import { formatManufacturerKey, getOflKeys } from "./ofl/keys.js";
@@ -101,6 +103,19 @@ function parseOflFile({ path, bytes }: FixtureFile): ParsedFile {
   return buildFixture(path, readOflDefinition(json, brand));
 }
 
+function parseGdtfArchive({ path, bytes }: FixtureFile): ParsedFixture {
+  const description = readArchiveEntry(bytes, "description.xml");
+  if (!description) throw new ImportError("not a GDTF file: expected a zip archive with a description.xml");
+  const definition = readGdtfDefinition(parseXml(decodeText(description)));
+  const { thumbnailFileName: fileName } = definition;
+  const thumbnailBytes = fileName === null ? null : readArchiveEntry(bytes, fileName);
+  return buildFixture(
+    path,
+    definition,
+    fileName && thumbnailBytes ? { fileName, bytes: thumbnailBytes } : null,
+  );
+}
+
 function parseByExtension(file: FixtureFile): ParsedFile {
   const { path, bytes } = file;
   assertWithinSize(bytes.length, getMaxFileBytes(path), "the file");
@@ -110,6 +125,10 @@ function parseByExtension(file: FixtureFile): ParsedFile {
       return buildFixture(path, readQlcDefinition(parseXml(decodeText(bytes))));
     case ".json":
       return parseOflFile(file);
+    case ".gdtf":
+      return parseGdtfArchive(file);
+    case ".xml":
+      return buildFixture(path, readGdtfDefinition(parseXml(decodeText(bytes))));
     default:
       throw new ImportError(`unsupported file type: expected ${EXTENSIONS.join(", ")}`);
   }

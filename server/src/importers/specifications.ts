@@ -49,7 +49,7 @@ export function combineSpecifications(candidates: readonly Specifications[]): Re
     .map(({ beamAnglesDeg = [] }) => beamAnglesDeg.filter(isKnownFigure).sort((left, right) => left - right))
     .find((knownAngles) => knownAngles.length > 0);
   return {
-    powerW: powers.length > 0 ? Math.max(...powers) : null,
+    powerW: powers.toSorted((left, right) => left - right).at(-1) ?? null,
     weightKg: candidates.map(({ weightKg }) => weightKg).find(isKnownFigure) ?? null,
     widthMm: getDimension(0),
     heightMm: getDimension(1),

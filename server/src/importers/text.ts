@@ -27,7 +27,7 @@ export function capitalizeText(text: string): string {
 
 /** Turns "RampUpDown" into "Ramp up down". */
 export function splitPascalCase(identifier: string): string {
-  return identifier.replace(/(?<=[a-z])[A-Z](?=[a-z])/g, (letter) => ` ${letter.toLowerCase()}`);
+  return identifier.replace(/(?<=[a-z\d])[A-Z](?=[a-z])/g, (letter) => ` ${letter.toLowerCase()}`);
 }
 
 /** Orders by code unit, so that the result does not depend on the locale. */
