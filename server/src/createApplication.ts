@@ -5,11 +5,12 @@ import type { NextFunction, Request, Response } from "express";
 import helmet from "helmet";
 import type { Logger } from "pino";
 import { AppModule } from "./AppModule.js";
-import { MAX_JSON_BODY_BYTES } from "./config/limits.js";
+import { MAX_IMPORT_BODY_BYTES, MAX_IMPORT_FILE_BYTES, MAX_JSON_BODY_BYTES } from "./config/limits.js";
 import type { ServerConfig } from "./config/ServerConfig.js";
 import { ApiErrorFilter } from "./http/ApiErrorFilter.js";
 import { createValidationPipe } from "./http/createValidationPipe.js";
 import { createNestLogger, createRequestLogger } from "./http/logging.js";
+import { isStockFileUpload, isStockImportConfirmation } from "./stockImport/requestMatchers.js";
 
 /** Builds the application with its middleware. The caller starts it with `listen`. */
 export async function createApplication(
@@ -25,6 +26,8 @@ export async function createApplication(
   // Routes that can be cached set their own ETag and Cache-Control.
   application.set("etag", false);
   application.use(createRequestLogger(logger), setDefaultHeaders, helmet(), compression());
+  application.useBodyParser("raw", { type: isStockFileUpload, limit: MAX_IMPORT_FILE_BYTES });
+  application.useBodyParser("json", { type: isStockImportConfirmation, limit: MAX_IMPORT_BODY_BYTES });
   application.useBodyParser("json", { limit: MAX_JSON_BODY_BYTES });
   application.useGlobalPipes(createValidationPipe());
   application.useGlobalFilters(new ApiErrorFilter());

@@ -1,8 +1,10 @@
-import { Injectable } from "@nestjs/common";
+import { HttpStatus, Injectable } from "@nestjs/common";
 import { eq } from "drizzle-orm";
 import { FavouriteService } from "../accountSync/FavouriteService.js";
 import { PlanService } from "../accountSync/PlanService.js";
+import { MembershipsService } from "../companies/MembershipsService.js";
 import { Database } from "../database/Database.js";
+import { ApiError } from "../http/ApiError.js";
 import { SupportService } from "../support/SupportService.js";
 import type { AccountExport } from "./accountExportSchema.js";
 import type { UpdateAccount, User } from "./accountSchemas.js";
@@ -13,6 +15,7 @@ export class AccountService {
   constructor(
     private readonly database: Database,
     private readonly favouriteService: FavouriteService,
+    private readonly membershipsService: MembershipsService,
     private readonly planService: PlanService,
     private readonly supportService: SupportService,
   ) {}
@@ -22,9 +25,14 @@ export class AccountService {
     return { ...user, displayName };
   }
 
-  /** Sessions, favourites, plans and support tickets are deleted by cascade. */
+  /** Sessions, favourites, plans, memberships and support tickets are deleted by cascade. */
   async deleteAccount(userId: string): Promise<void> {
     await this.database.transaction(async (transaction) => {
+      const companies = await this.membershipsService.prepareAccountDeletion(transaction, userId);
+      if (companies.length > 0) {
+        const message = "The user is the only owner of the companies in details.companies.";
+        throw new ApiError(HttpStatus.CONFLICT, "sole_owner", message, { companies });
+      }
       await transaction.delete(users).where(eq(users.id, userId));
     });
   }
@@ -34,6 +42,7 @@ export class AccountService {
       user,
       favourites: await this.favouriteService.listFavourites(user.id),
       plans: await this.planService.listPlans(user.id),
+      memberships: await this.membershipsService.listMemberships(user.id),
       supportTickets: await this.supportService.listTickets(user.id),
     };
   }

@@ -1,9 +1,9 @@
 import { z } from "zod";
+import { timestampSchema } from "../http/commonSchemas.js";
 import { BODY_SHAPES, CHANNEL_RESOLUTIONS, FIXTURE_SOURCES, FIXTURE_TYPES } from "./fixtureEnums.js";
 
 export const MEDIA_KINDS = ["photo", "manual"] as const;
 
-const timestampSchema = z.iso.datetime({ offset: true });
 const cursorSchema = timestampSchema.describe("The `since` of the next sync.");
 const figureSchema = z.number().nullable();
 
@@ -29,6 +29,7 @@ const indexedBrandSchema = brandSchema
 export type IndexedBrand = z.infer<typeof indexedBrandSchema>;
 
 export const fixtureTypeSchema = z.enum(FIXTURE_TYPES).meta({ id: "FixtureType" });
+export const bodyShapeSchema = z.enum(BODY_SHAPES).meta({ id: "BodyShape" });
 
 export const fixtureSummarySchema = z
   .object({
@@ -38,7 +39,7 @@ export const fixtureSummarySchema = z
     name: z.string(),
     aliases: z.array(z.string()),
     type: fixtureTypeSchema,
-    bodyShape: z.enum(BODY_SHAPES).meta({ id: "BodyShape" }),
+    bodyShape: bodyShapeSchema,
     powerW: figureSchema,
     footprints: z.array(z.int()).describe("Distinct mode footprints in ascending order."),
     thumbnailKey: z.string().nullable().describe("File key of the first photo's thumbnail."),

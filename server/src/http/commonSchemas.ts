@@ -1,5 +1,9 @@
 import { z } from "zod";
 
+/** Lower case, as PostgreSQL returns a UUID, so that IDs compare equal as strings. */
+export const idSchema = z.uuid().toLowerCase();
+export const timestampSchema = z.iso.datetime({ offset: true });
+
 export const errorResponseSchema = z
   .object({
     code: z.string().describe("Stable snake_case identifier of the cause."),
