@@ -8,13 +8,14 @@ import { DipSettingsService } from "./dip/DipSettingsService";
 import { CompareService } from "./compare/CompareService";
 import { PlanService } from "./plans/PlanService";
 import { LiveProgressService } from "./live/LiveProgressService";
+import { createCatalogueServices, type CatalogueServices } from "./catalogue/createCatalogueServices";
 import { PreferencesService } from "./preferences/PreferencesService";
 import { ServerClock } from "./queue/ServerClock";
 import type { WriteChannel } from "./queue/writeKind";
 import { WriteQueue } from "./queue/WriteQueue";
 import { SyncService } from "./sync/SyncService";
 
-export interface Services {
+export interface Services extends CatalogueServices {
   readonly device: DeviceAdapters;
   readonly documents: DocumentStorage;
   readonly api: ApiClient;
@@ -39,6 +40,7 @@ export async function createServices(device: DeviceAdapters): Promise<Services> 
   const writeQueue = new WriteQueue({ documents, createId: device.createId, clock, sync, session });
   session.registerAccountData(writeQueue);
   const supportTickets = registerSupportTickets(writeQueue, api);
+  const { catalogue, downloads, media } = await createCatalogueServices(device, documents, api, sync);
   const preferences = new PreferencesService(documents);
   const dipSettings = new DipSettingsService(documents);
   const compare = new CompareService(documents);
@@ -64,6 +66,9 @@ export async function createServices(device: DeviceAdapters): Promise<Services> 
     session,
     writeQueue,
     supportTickets,
+    catalogue,
+    downloads,
+    media,
     preferences,
     live,
     compare,

@@ -18,3 +18,12 @@ export const FIXTURE_SOURCE_LABELS: Readonly<Record<FixtureSource, string>> = {
   ofl: "Open Fixture Library",
   qlcplus: "QLC+",
 };
+
+const MAX_LISTED_FOOTPRINTS = 3;
+
+/** Formats ascending `footprints` as "14 / 25 ch", or as a range such as "3–48 ch" when there are many. */
+export function formatFootprints(footprints: readonly number[]): string {
+  return footprints.length > MAX_LISTED_FOOTPRINTS
+    ? `${footprints[0]}–${footprints[footprints.length - 1]} ch`
+    : `${footprints.join(" / ")} ch`;
+}
