@@ -1,0 +1,57 @@
+import { loadAsync as loadFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { createServices, type Services } from "../app/createServices";
+import type { DeviceAdapters } from "../device/adapters";
+import { AppFrame } from "./AppFrame";
+import { RaisedButton } from "./components/controls/RaisedButton";
+import { ScreenErrorBoundary } from "./components/feedback/ScreenErrorBoundary";
+import { StatusMessage } from "./components/feedback/StatusMessage";
+import { FONT_ASSETS } from "./theme/fontAssets";
+import { colours } from "./theme/theme";
+
+type Launch =
+  { readonly status: "loading" | "failed" } | { readonly status: "ready"; readonly services: Services };
+
+interface RigbookAppProps {
+  readonly device: DeviceAdapters;
+  /** Called when there is something to show in place of the splash screen. */
+  readonly onLaunched?: () => void;
+}
+
+export function RigbookApp({ device, onLaunched }: RigbookAppProps): ReactElement {
+  const [launch, setLaunch] = useState<Launch>({ status: "loading" });
+  const isLoading = launch.status === "loading";
+
+  useEffect(() => {
+    if (!isLoading) return;
+    // The system font takes over when a bundled font fails to load.
+    Promise.all([createServices(device), loadFonts(FONT_ASSETS).catch(() => undefined)])
+      .then(([services]) => setLaunch({ status: "ready", services }))
+      .catch(() => setLaunch({ status: "failed" }))
+      .finally(onLaunched);
+  }, [device, isLoading, onLaunched]);
+
+  return (
+    <SafeAreaProvider style={styles.root}>
+      <StatusBar style="light" />
+      <ScreenErrorBoundary>
+        {launch.status === "ready" && <AppFrame services={launch.services} />}
+      </ScreenErrorBoundary>
+      {launch.status === "failed" && (
+        <StatusMessage
+          icon="database-alert-outline"
+          tone="error"
+          title="Rigbook couldn't read its storage"
+          message="Nothing has been changed or removed. Try again, or restart the device."
+        >
+          <RaisedButton label="Try again" variant="accent" onPress={() => setLaunch({ status: "loading" })} />
+        </StatusMessage>
+      )}
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({ root: { backgroundColor: colours.background } });

@@ -1,0 +1,27 @@
+import type { ReactElement } from "react";
+import { StyleSheet, type ScrollViewProps } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { sizes, spacing } from "../../theme/theme";
+
+/** Leaves room for a field's error and for the page's footer above the keyboard. */
+const KEYBOARD_CLEARANCE = 2.5 * sizes.buttonHeight;
+
+/** A scrolling column of readable width that keeps the focused field clear of the keyboard. */
+export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewProps): ReactElement {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+      contentContainerStyle={[layoutStyles.readableColumn, styles.content, contentContainerStyle]}
+    />
+  );
+}
+
+export const layoutStyles = StyleSheet.create({
+  readableColumn: { width: "100%", maxWidth: sizes.readableWidth, alignSelf: "center" },
+});
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.md, paddingBottom: spacing.xl },
+});

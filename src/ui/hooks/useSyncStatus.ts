@@ -1,0 +1,27 @@
+import { formatNumber } from "../../domain/format/numbers";
+import type { IconName } from "../components/Icon";
+import type { Tone } from "../theme/theme";
+import { useObservable } from "./useObservable";
+import { useServices } from "./useServices";
+
+export interface SyncStatus {
+  readonly label: string;
+  readonly icon: IconName;
+  readonly tone: Tone;
+}
+
+export function useSyncStatus(): SyncStatus {
+  const { sync } = useServices();
+  const isOnline = useObservable(sync.isOnline);
+  const phase = useObservable(sync.phase);
+  const pendingCount = useObservable(sync.pendingCount);
+
+  if (isOnline && phase === "syncing") return { label: "Syncing…", icon: "sync", tone: "textSecondary" };
+  if (pendingCount > 0) {
+    const icon = isOnline ? "cloud-upload-outline" : "cloud-off-outline";
+    return { label: `${formatNumber(pendingCount)} pending`, icon, tone: "accent" };
+  }
+  if (!isOnline) return { label: "Offline", icon: "cloud-off-outline", tone: "textSecondary" };
+  if (phase === "failed") return { label: "Can't sync", icon: "sync-alert", tone: "error" };
+  return { label: "Up to date", icon: "check", tone: "textSecondary" };
+}

@@ -1,0 +1,45 @@
+import { createMaterialTopTabNavigator } from "@react-navigation/material-top-tabs";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ScreenErrorBoundary } from "../components/feedback/ScreenErrorBoundary";
+import { UnreadableDataNotice } from "../components/feedback/UnreadableDataNotice";
+import { InsetBoundary } from "../components/layout/InsetBoundary";
+import { SavedScreen } from "../screens/saved/SavedScreen";
+import { colours } from "../theme/theme";
+import { MainHeader } from "./MainHeader";
+import type { TabParamList } from "./routes";
+import { TAB_OPTIONS } from "./tabOptions";
+
+const Tab = createMaterialTopTabNavigator<TabParamList>();
+
+export function MainTabs(): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <View style={[styles.frame, { paddingTop: top, paddingBottom: bottom }]}>
+      <InsetBoundary>
+        <MainHeader />
+        <Tab.Navigator
+          screenOptions={{ ...TAB_OPTIONS, tabBarScrollEnabled: true, animationEnabled: !isMotionReduced }}
+          screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+        >
+          {/* Fixtures, Brands */}
+
+          {/* A row swipe would also switch tabs. */}
+          <Tab.Screen name="Saved" component={SavedScreen} options={{ swipeEnabled: false }} />
+
+          {/* Planner */}
+
+          {/* Live, DIP */}
+
+          {/* Company */}
+        </Tab.Navigator>
+        <UnreadableDataNotice />
+      </InsetBoundary>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1, backgroundColor: colours.surface } });
