@@ -1,6 +1,11 @@
 import { z } from "zod";
 import { timestampSchema } from "../http/commonSchemas.js";
-import { BODY_SHAPES, CHANNEL_RESOLUTIONS, FIXTURE_SOURCES, FIXTURE_TYPES } from "./fixtureEnums.js";
+import {
+  BODY_SHAPES,
+  CHANNEL_RESOLUTIONS,
+  FIXTURE_SOURCES,
+  FIXTURE_TYPES,
+} from "../importers/sourceRecord.js";
 
 export const MEDIA_KINDS = ["photo", "manual"] as const;
 

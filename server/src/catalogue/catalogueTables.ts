@@ -15,7 +15,7 @@ import {
 } from "drizzle-orm/pg-core";
 import { instant } from "../database/columns.js";
 import type { Channel, Media, Mode, ValueRangeSet } from "./catalogueSchemas.js";
-import { BODY_SHAPES, FIXTURE_SOURCES, FIXTURE_TYPES } from "./fixtureEnums.js";
+import { BODY_SHAPES, FIXTURE_SOURCES, FIXTURE_TYPES } from "../importers/sourceRecord.js";
 
 const bytea = customType<{ data: Buffer }>({ dataType: () => "bytea" });
 

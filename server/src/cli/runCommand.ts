@@ -1,4 +1,5 @@
-import { findPostgresError, isDatabaseUnavailable, unwrapQueryError } from "../database/databaseErrors.js";
+import { findPostgresError, isDatabaseUnavailable } from "../database/databaseErrors.js";
+import { getErrorMessage } from "../getErrorMessage.js";
 
 const UNDEFINED_TABLE_SQLSTATE = "42P01";
 /** SQLSTATE values for a refused role, a wrong password and a missing database. */
@@ -12,13 +13,6 @@ export async function runCommand(command: () => Promise<unknown>): Promise<void>
     console.error(describeFailure(error));
     process.exit(1);
   }
-}
-
-export function getErrorMessage(error: unknown): string {
-  const cause = unwrapQueryError(error);
-  if (!(cause instanceof Error)) return String(cause);
-  // A connection that fails on several addresses raises an AggregateError with an empty message.
-  return cause.message || ((cause as NodeJS.ErrnoException).code ?? cause.name);
 }
 
 function describeFailure(error: unknown): string {

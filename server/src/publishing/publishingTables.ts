@@ -1,7 +1,7 @@
 // What editors and imports supply. The published catalogue is derived from these tables.
 import { bigint, index, integer, json, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { MEDIA_KINDS } from "../catalogue/catalogueSchemas.js";
-import { FIXTURE_SOURCES } from "../catalogue/fixtureEnums.js";
+import { FIXTURE_SOURCES, type SourceRecord } from "../importers/sourceRecord.js";
 
 /** One fixture as one source states it. */
 export const sourceRecords = pgTable(
@@ -9,9 +9,10 @@ export const sourceRecords = pgTable(
   {
     fixtureId: uuid().notNull(),
     source: text({ enum: FIXTURE_SOURCES }).notNull(),
-    record: json().notNull(),
+    brandId: uuid().notNull(),
+    record: json().$type<SourceRecord>().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.fixtureId, table.source] })],
+  (table) => [primaryKey({ columns: [table.fixtureId, table.source] }), index().on(table.brandId)],
 );
 
 /** Fixtures that stay removed whatever is imported. */
@@ -35,3 +36,6 @@ export const attachments = pgTable(
   },
   (table) => [index().on(table.fixtureId)],
 );
+
+export type Attachment = typeof attachments.$inferSelect;
+export type NewAttachment = typeof attachments.$inferInsert;
