@@ -5,6 +5,7 @@ import { DocumentStorage } from "../storage/DocumentStorage";
 import { SessionService } from "./account/SessionService";
 import { registerSupportTickets } from "./account/supportTickets";
 import { DipSettingsService } from "./dip/DipSettingsService";
+import { type CompanyServices, createCompanyServices } from "./company/createCompanyServices";
 import { CompareService } from "./compare/CompareService";
 import { PlanService } from "./plans/PlanService";
 import { LiveProgressService } from "./live/LiveProgressService";
@@ -15,7 +16,7 @@ import type { WriteChannel } from "./queue/writeKind";
 import { WriteQueue } from "./queue/WriteQueue";
 import { SyncService } from "./sync/SyncService";
 
-export interface Services extends CatalogueServices {
+export interface Services extends CatalogueServices, CompanyServices {
   readonly device: DeviceAdapters;
   readonly documents: DocumentStorage;
   readonly api: ApiClient;
@@ -40,6 +41,7 @@ export async function createServices(device: DeviceAdapters): Promise<Services> 
   const writeQueue = new WriteQueue({ documents, createId: device.createId, clock, sync, session });
   session.registerAccountData(writeQueue);
   const supportTickets = registerSupportTickets(writeQueue, api);
+  const companyServices = createCompanyServices({ device, documents, api, sync, session, writeQueue });
   const { catalogue, downloads, media } = await createCatalogueServices(device, documents, api, sync);
   const preferences = new PreferencesService(documents);
   const dipSettings = new DipSettingsService(documents);
@@ -51,6 +53,7 @@ export async function createServices(device: DeviceAdapters): Promise<Services> 
   await Promise.all([
     clock.load(),
     writeQueue.load(),
+    companyServices.companies.load(),
     sync.lastSyncAt.load(),
     preferences.load(),
     compare.load(),
@@ -66,6 +69,7 @@ export async function createServices(device: DeviceAdapters): Promise<Services> 
     session,
     writeQueue,
     supportTickets,
+    ...companyServices,
     catalogue,
     downloads,
     media,
