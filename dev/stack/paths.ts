@@ -1,0 +1,6 @@
+import path from "node:path";
+
+export const PROJECT_DIRECTORY = path.resolve(__dirname, "../..");
+export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, "server");
+/** Ignored by Git. */
+export const BUILD_DIRECTORY = path.join(PROJECT_DIRECTORY, "build");
