@@ -1,0 +1,55 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { Directory, File, Paths } from "expo-file-system";
+import { printToFileAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
+import { Dimensions } from "react-native";
+import type { FilePicker, FileSharing, PdfExport } from "../adapters";
+
+const FILE_TYPES = {
+  csv: { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
+  json: { mimeType: "application/json", UTI: "public.json" },
+  pdf: { mimeType: "application/pdf", UTI: "com.adobe.pdf" },
+} as const;
+
+const A4_POINTS = { shortSide: 595, longSide: 842 };
+/** iOS takes margins from this option; Android takes them from the page's `@page` rule. */
+const MARGIN_POINTS = { top: 40, right: 34, bottom: 40, left: 34 };
+
+async function printPdf({ html, isLandscape }: PdfExport, destination: File): Promise<void> {
+  const { shortSide, longSide } = A4_POINTS;
+  const pageSize = isLandscape
+    ? { width: longSide, height: shortSide }
+    : { width: shortSide, height: longSide };
+  const { uri } = await printToFileAsync({ html, ...pageSize, margins: MARGIN_POINTS });
+  await new File(uri).move(destination, { overwrite: true });
+}
+
+export const nativeSharing: FileSharing = {
+  async shareFile(fileExport) {
+    const directory = new Directory(Paths.cache, "exports");
+    directory.create({ idempotent: true });
+    const file = new File(directory, `${fileExport.baseName}.${fileExport.format}`);
+    if (fileExport.format === "pdf") {
+      await printPdf(fileExport, file);
+    } else {
+      file.create({ overwrite: true });
+      file.write(fileExport.text);
+    }
+    // On iPad the share sheet is a popover. It points at the header's right end, where export buttons sit.
+    const anchor = { x: Dimensions.get("window").width - 52, y: 24, width: 48, height: 48 };
+    await shareAsync(file.uri, {
+      ...FILE_TYPES[fileExport.format],
+      dialogTitle: fileExport.baseName,
+      anchor,
+    });
+  },
+};
+
+export const nativeFilePicker: FilePicker = {
+  async pickFile(mimeTypes) {
+    const asset = (await getDocumentAsync({ type: [...mimeTypes], copyToCacheDirectory: true })).assets?.[0];
+    if (!asset) return null;
+    const file = new File(asset.uri);
+    return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
+  },
+};
