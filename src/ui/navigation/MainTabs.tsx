@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ScreenErrorBoundary } from "../components/feedback/ScreenErrorBoundary";
 import { UnreadableDataNotice } from "../components/feedback/UnreadableDataNotice";
 import { InsetBoundary } from "../components/layout/InsetBoundary";
+import { DipTabScreen } from "../screens/dip/DipScreens";
 import { SavedScreen } from "../screens/saved/SavedScreen";
 import { colours } from "../theme/theme";
 import { MainHeader } from "./MainHeader";
@@ -33,6 +34,7 @@ export function MainTabs(): ReactElement {
           {/* Planner */}
 
           {/* Live, DIP */}
+          <Tab.Screen name="DIP" component={DipTabScreen} options={{ swipeEnabled: false }} />
 
           {/* Company */}
         </Tab.Navigator>

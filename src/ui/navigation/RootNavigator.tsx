@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { ScreenErrorBoundary } from "../components/feedback/ScreenErrorBoundary";
+import { DipSwitchScreen } from "../screens/dip/DipScreens";
 import { MainTabs } from "./MainTabs";
 import type { StackParamList } from "./routes";
 
@@ -25,6 +26,7 @@ export function RootNavigator(): ReactElement {
       {/* Fixture */}
 
       {/* Compare and DIP */}
+      <Stack.Screen name="DipSwitch" component={DipSwitchScreen} />
 
       {/* Planner */}
 

@@ -1,0 +1,104 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, TextInput, View } from "react-native";
+import { displayFigureStyle } from "../../theme/dipTheme";
+import { colours, spacing, textStyles } from "../../theme/theme";
+import { AppText } from "../AppText";
+import { FieldError } from "../forms/FieldError";
+import { INPUT_APPEARANCE, inputStyles } from "../forms/TextField";
+import { RaisedButton } from "./RaisedButton";
+
+const BUTTON_SIZES = { row: { width: 64, height: 60 }, display: { width: 80, height: 92 } } as const;
+
+interface StepperFieldProps {
+  readonly label: string;
+  readonly hint?: string;
+  /** `row` has its label at the left. `display` is one large figure under its label. */
+  readonly variant: keyof typeof BUTTON_SIZES;
+  readonly text: string;
+  readonly error: string | undefined;
+  readonly onChangeText: (text: string) => void;
+  readonly onFocus?: () => void;
+  readonly canStep: (direction: 1 | -1) => boolean;
+  readonly onStep: (direction: 1 | -1) => void;
+}
+
+/** A number that is typed, or stepped with buttons large enough for gloves. */
+export function StepperField(props: StepperFieldProps): ReactElement {
+  const { label, hint, variant, text, error, onChangeText, onFocus, canStep, onStep } = props;
+  const [isFocused, setIsFocused] = useState(false);
+  const isDisplay = variant === "display";
+
+  const renderButton = (direction: 1 | -1): ReactElement => (
+    <RaisedButton
+      isIconOnly
+      variant="neutral"
+      icon={direction === 1 ? "plus" : "minus"}
+      label={`${direction === 1 ? "Increase" : "Decrease"} ${label}`}
+      isDisabled={!canStep(direction)}
+      onPress={() => onStep(direction)}
+      height={BUTTON_SIZES[variant].height}
+      style={{ width: BUTTON_SIZES[variant].width }}
+    />
+  );
+
+  return (
+    <View style={[styles.field, isDisplay && styles.centred]}>
+      {isDisplay && (
+        <AppText variant="overline" tone="textSecondary">
+          {label}
+        </AppText>
+      )}
+      <View style={[styles.controls, isDisplay && styles.displayControls]}>
+        {!isDisplay && (
+          <View style={styles.fill}>
+            <AppText variant="strong">{label}</AppText>
+            <AppText variant="caption" tone="textSecondary">
+              {hint}
+            </AppText>
+          </View>
+        )}
+        {renderButton(-1)}
+        <View
+          style={[
+            inputStyles.frame,
+            isDisplay ? styles.fill : styles.rowFrame,
+            isFocused && inputStyles.focused,
+            error !== undefined && styles.invalid,
+          ]}
+        >
+          <TextInput
+            {...INPUT_APPEARANCE}
+            aria-label={label}
+            inputMode="numeric"
+            enterKeyHint="done"
+            selectTextOnFocus
+            maxFontSizeMultiplier={1.2}
+            value={text}
+            onChangeText={onChangeText}
+            onFocus={() => {
+              setIsFocused(true);
+              onFocus?.();
+            }}
+            onBlur={() => setIsFocused(false)}
+            style={[inputStyles.input, styles.input, isDisplay ? styles.displayInput : styles.rowInput]}
+          />
+        </View>
+        {renderButton(1)}
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  centred: { alignItems: "center" },
+  controls: { alignSelf: "stretch", flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  displayControls: { gap: spacing.md },
+  fill: { flex: 1 },
+  rowFrame: { width: 76 },
+  invalid: { borderColor: colours.error },
+  input: { paddingHorizontal: 0, textAlign: "center", fontFamily: textStyles.figureTitle.fontFamily },
+  rowInput: { minHeight: BUTTON_SIZES.row.height - 2, fontSize: textStyles.figureTitle.fontSize },
+  displayInput: { minHeight: 104, fontSize: displayFigureStyle.fontSize },
+});
