@@ -37,6 +37,7 @@ export const BRAND_TABLE: readonly BrandEntry[] = [
   { name: "Hong-Yi" },
   { name: "HSL" },
   { name: "Ibiza Light", aliases: ["Ibiza"] },
+  { name: "IMG Stageline" },
   { name: "JB Systems" },
   { name: "JB-Lighting" },
   { name: "KAM" },

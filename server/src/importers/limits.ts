@@ -11,6 +11,10 @@ export const MAX_FOOTPRINT = 512;
 export const MAX_MODE_COUNT = 256;
 export const MAX_NAME_LENGTH = 200;
 export const MAX_LABEL_LENGTH = 300;
+/** Applies to aliases, manuals, the colours of a range and the breaks of a reference. */
+export const MAX_LIST_LENGTH = 100;
+/** Applies to the texts of a file that are copied for each pixel. */
+export const MAX_TEXT_LENGTH = 2_000;
 /** Bounds the pixels, channels and value ranges that templates and references generate from one file. */
 export const MAX_EXPANSION_COUNT = 100_000;
 

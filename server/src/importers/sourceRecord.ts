@@ -1,5 +1,11 @@
 import { z } from "zod";
-import { MAX_FOOTPRINT, MAX_LABEL_LENGTH, MAX_MODE_COUNT, MAX_NAME_LENGTH } from "./limits.js";
+import {
+  MAX_FOOTPRINT,
+  MAX_LABEL_LENGTH,
+  MAX_LIST_LENGTH,
+  MAX_MODE_COUNT,
+  MAX_NAME_LENGTH,
+} from "./limits.js";
 import { collapseWhitespace, normalizeName } from "./text.js";
 import { validateInput } from "./validation.js";
 
@@ -87,7 +93,7 @@ export const sourceRecordSchema = z
     source: z.enum(FIXTURE_SOURCES),
     brand: nameSchema,
     name: nameSchema,
-    aliases: z.array(nameSchema).default([]),
+    aliases: z.array(nameSchema).max(MAX_LIST_LENGTH).default([]),
     type: z.enum(FIXTURE_TYPES).nullable().default(null),
     bodyShape: z.enum(BODY_SHAPES).nullable().default(null),
     powerW: figureSchema,
@@ -105,7 +111,10 @@ export const sourceRecordSchema = z
     lightSource: textSchema.nullable().default(null),
     dmxConnector: textSchema.nullable().default(null),
     powerConnector: textSchema.nullable().default(null),
-    manuals: z.array(z.strictObject({ title: textSchema, url: manualUrlSchema })).default([]),
+    manuals: z
+      .array(z.strictObject({ title: textSchema, url: manualUrlSchema }))
+      .max(MAX_LIST_LENGTH)
+      .default([]),
     valueRangeSets: z.array(z.array(valueRangeSchema).min(1)).default([]),
     modes: z.array(modeSchema).max(MAX_MODE_COUNT).default([]),
   })

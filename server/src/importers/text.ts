@@ -16,6 +16,7 @@ export function collapseWhitespace(text: string): string {
 /** Returns the comparison key of a name: case, accents, spaces and punctuation other than `+` are dropped. */
 export function normalizeName(name: string): string {
   return name
+    .replaceAll("™", "")
     .normalize("NFKD")
     .toLowerCase()
     .replace(/[^\p{L}\p{N}+]/gu, "");

@@ -42,6 +42,14 @@ function convertNodes(nodes: readonly ParserNode[]): XmlElement[] {
   });
 }
 
+function parseNodes(text: string): ParserNode[] {
+  try {
+    return parser.parse(text) as ParserNode[];
+  } catch (error) {
+    throw new ImportError(`unreadable XML: ${(error as Error).message}`);
+  }
+}
+
 /** Returns the root element. Entity declarations are refused: no fixture format uses them. */
 export function parseXml(text: string): XmlElement {
   if (text.includes("<!ENTITY")) throw new ImportError("XML entity declarations are not accepted");
@@ -50,7 +58,7 @@ export function parseXml(text: string): XmlElement {
     const { line, msg } = validation.err;
     throw new ImportError(`malformed or truncated XML at line ${line}: ${msg}`);
   }
-  const [root] = convertNodes(parser.parse(text) as ParserNode[]);
+  const [root] = convertNodes(parseNodes(text));
   if (!root) throw new ImportError("the XML has no root element");
   return root;
 }

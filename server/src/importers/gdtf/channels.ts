@@ -1,3 +1,4 @@
+import { assertWithinLimit, MAX_NAME_LENGTH } from "../limits.js";
 import type { ValueRange } from "../sourceRecord.js";
 import { splitPascalCase } from "../text.js";
 import { getByte, MAX_DMX_VALUE, scaleToCoarseSpan, selectColours } from "../valueRanges.js";
@@ -128,6 +129,7 @@ export function readChannel(element: XmlElement, wheels: Wheels): GdtfChannel {
     functions.find(({ attributes }) => InitialFunction.endsWith(`.${attributes.Name}`)) ?? functions[0];
   // GDTF 1.0 states the default on the channel, later versions on each function.
   const defaultValue = readDmxValue(Default ?? initialFunction?.attributes.Default);
+  assertWithinLimit(attribute.length, MAX_NAME_LENGTH, "the length of an attribute's name");
   const isUnused = UNUSED_ATTRIBUTES.includes(attribute);
   return {
     geometryName: Geometry,

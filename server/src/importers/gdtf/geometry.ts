@@ -1,6 +1,6 @@
 import type { ExpansionBudget } from "../ExpansionBudget.js";
 import { ImportError } from "../ImportError.js";
-import { assertWithinLimit } from "../limits.js";
+import { assertWithinLimit, MAX_FOOTPRINT, MAX_LIST_LENGTH, MAX_NAME_LENGTH } from "../limits.js";
 import { findChildren, type XmlElement } from "../xml.js";
 
 interface BreakOffset {
@@ -20,9 +20,13 @@ export type ReferencePath = readonly GeometryReference[];
 const MAX_GEOMETRY_DEPTH = 100;
 
 function readReference(element: XmlElement): GeometryReference {
+  const name = element.attributes.Name ?? "";
+  const breaks = findChildren(element, "Break");
+  assertWithinLimit(name.length, MAX_NAME_LENGTH, "the length of a geometry reference's name");
+  assertWithinLimit(breaks.length, MAX_LIST_LENGTH, `the break count of reference "${name}"`);
   return {
-    name: element.attributes.Name ?? "",
-    breaks: findChildren(element, "Break").map(({ attributes }) => ({
+    name,
+    breaks: breaks.map(({ attributes }) => ({
       breakNumber: Number(attributes.DMXBreak ?? 1),
       offset: readAddress(attributes.DMXOffset ?? "1"),
     })),
@@ -32,7 +36,7 @@ function readReference(element: XmlElement): GeometryReference {
 /** A DMXAddress is absolute ("513") or `universe.address` ("2.1"). */
 function readAddress(text: string): number {
   const [first = Number.NaN, second] = text.split(".").map(Number);
-  return second === undefined ? first : (first - 1) * 512 + second;
+  return second === undefined ? first : (first - 1) * MAX_FOOTPRINT + second;
 }
 
 /** Walks the tree below `root`, following references, and returns every occurrence of each geometry by name. */

@@ -75,6 +75,11 @@ function inferCategories(elements: readonly XmlElement[]): string[] {
   return hasAttribute(/^Color(Add|Sub)_/) ? ["Color Changer"] : [];
 }
 
+/** Some files repeat the manufacturer in the model name, which would keep them from merging with the libraries. */
+function removeBrandPrefix(name: string, brand: string): string {
+  return name.toLowerCase().startsWith(`${brand.toLowerCase()} `) ? name.slice(brand.length) : name;
+}
+
 export function readGdtfDefinition(root: XmlElement): GdtfDefinition {
   const fixtureType = findChild(root, "FixtureType");
   if (root.name !== "GDTF" || !fixtureType) {
@@ -99,7 +104,7 @@ export function readGdtfDefinition(root: XmlElement): GdtfDefinition {
   return {
     source: "gdtf",
     brand: Manufacturer,
-    name: Name,
+    name: removeBrandPrefix(Name, Manufacturer),
     aliases: ["", normalizeName(Name)].includes(normalizeName(LongName)) ? [] : [LongName],
     categories: inferCategories(elements),
     specifications: readSpecifications(elements),

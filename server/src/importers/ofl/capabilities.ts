@@ -1,3 +1,4 @@
+import { MAX_LABEL_LENGTH } from "../limits.js";
 import type { ValueRange } from "../sourceRecord.js";
 import { normalizeName, splitPascalCase } from "../text.js";
 import { selectColours } from "../valueRanges.js";
@@ -57,7 +58,9 @@ const COMMENT_NAMED_TYPES = new Set(["ColorPreset", "Maintenance", "Generic", "E
 
 function getText(capability: OflCapability, property: string): string | undefined {
   const value = capability[property];
-  return typeof value === "string" || typeof value === "number" ? String(value) : undefined;
+  return typeof value === "string" || typeof value === "number"
+    ? String(value).slice(0, MAX_LABEL_LENGTH)
+    : undefined;
 }
 
 /** Returns a property's value, or its distinct `Start` and `End` values. */
