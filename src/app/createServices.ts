@@ -4,6 +4,8 @@ import { ApiClient } from "../protocol/ApiClient";
 import { DocumentStorage } from "../storage/DocumentStorage";
 import { SessionService } from "./account/SessionService";
 import { registerSupportTickets } from "./account/supportTickets";
+import { AccountSyncService } from "./account/sync/AccountSyncService";
+import { FavouriteService } from "./favourites/FavouriteService";
 import { DipSettingsService } from "./dip/DipSettingsService";
 import { type CompanyServices, createCompanyServices } from "./company/createCompanyServices";
 import { CompareService } from "./compare/CompareService";
@@ -22,6 +24,8 @@ export interface Services extends CatalogueServices, CompanyServices {
   readonly api: ApiClient;
   readonly sync: SyncService;
   readonly session: SessionService;
+  readonly accountSync: AccountSyncService;
+  readonly favourites: FavouriteService;
   readonly writeQueue: WriteQueue;
   readonly supportTickets: WriteChannel<SupportTicket>;
   readonly preferences: PreferencesService;
@@ -48,6 +52,16 @@ export async function createServices(device: DeviceAdapters): Promise<Services> 
   const compare = new CompareService(documents);
   const plans = new PlanService(device, documents);
   const live = new LiveProgressService(documents, plans);
+  const favourites = new FavouriteService(device, documents, catalogue);
+  const accountSync = new AccountSyncService({
+    api,
+    documents,
+    createId: device.createId,
+    session,
+    sync,
+    plans,
+    favourites,
+  });
 
   await session.load();
   await Promise.all([
@@ -59,6 +73,9 @@ export async function createServices(device: DeviceAdapters): Promise<Services> 
     compare.load(),
     dipSettings.load(),
   ]);
+  // Loading pins the favourites in the catalogue. Every later use of them repeats a load that failed.
+  favourites.load().catch(() => undefined);
+  accountSync.start();
   sync.start();
 
   return {
@@ -67,6 +84,8 @@ export async function createServices(device: DeviceAdapters): Promise<Services> 
     api,
     sync,
     session,
+    accountSync,
+    favourites,
     writeQueue,
     supportTickets,
     ...companyServices,

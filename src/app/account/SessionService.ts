@@ -57,15 +57,15 @@ export class SessionService implements Observable<SessionState> {
   async load(): Promise<void> {
     const [issuedToken] = await Promise.all([readIssuedToken(this.secrets), this.document.load()]);
     const stored = this.document.getSnapshot();
-    const userId = stored.user?.id ?? issuedToken?.userId;
-    if (stored.pendingRelease || userId === undefined) {
+    const user = stored.user ?? issuedToken?.user;
+    if (stored.pendingRelease || !user) {
       this.publishSession(stored, null);
       await this.attemptRelease();
-    } else if (stored.user && issuedToken?.userId === userId) {
+    } else if (stored.user && issuedToken?.user.id === user.id) {
       this.publishSession(stored, issuedToken.token);
     } else {
       // Only the token or only the user is left: the iOS keychain outlives a reinstall, for example.
-      await this.expireSession(userId, stored.user?.email ?? null);
+      await this.expireSession(user);
     }
   }
 
@@ -80,7 +80,7 @@ export class SessionService implements Observable<SessionState> {
       const { token, user } = await this.api.send((http) =>
         http.POST("/auth/signin", { body: { email, code } }),
       );
-      await writeIssuedToken(this.secrets, { userId: user.id, token });
+      await writeIssuedToken(this.secrets, { user, token });
       await this.storeSession(
         { user: userSchema.parse(user), expiredEmail: null, hasAnsweredSignIn: true },
         token,
@@ -90,7 +90,7 @@ export class SessionService implements Observable<SessionState> {
 
   /** Takes effect even when it cannot be stored, so that full storage never locks the user out. */
   async continueWithoutAccount(): Promise<void> {
-    const answer = { expiredEmail: null, hasAnsweredSignIn: true };
+    const answer = { hasAnsweredSignIn: true };
     this.state.setSnapshot({ ...this.getSnapshot(), ...answer });
     await this.document.update((stored) => ({ ...stored, ...answer })).catch(() => undefined);
   }
@@ -143,13 +143,13 @@ export class SessionService implements Observable<SessionState> {
   private handleRejectedToken(token: string): void {
     void this.mutex.runExclusive(async () => {
       const { user } = this.getSnapshot();
-      if (user && token === this.token) await this.expireSession(user.id, user.email);
+      if (user && token === this.token) await this.expireSession(user);
     });
   }
 
-  private async expireSession(userId: string, expiredEmail: string | null): Promise<void> {
-    this.publishSession({ user: null, expiredEmail, hasAnsweredSignIn: false }, null);
-    await this.attemptRelease({ userId, action: "suspend" });
+  private async expireSession(user: User): Promise<void> {
+    this.publishSession({ user: null, expiredEmail: user.email, hasAnsweredSignIn: false }, null);
+    await this.attemptRelease({ userId: user.id, action: "suspend" });
   }
 
   private storeErasure(userId: string): Promise<void> {

@@ -8,7 +8,7 @@ export const TOKEN_SECRET_KEY = "rigbook.session";
 const storedSessionSchema = z
   .object({
     user: userSchema.nullable(),
-    /** The address of the account whose token the server refused, until the user answers Sign-in. */
+    /** The address of the account whose token the server refused, until someone signs in. */
     expiredEmail: z.string().nullable(),
     /** False until the user signs in or continues without an account, and again after a refused token. */
     hasAnsweredSignIn: z.boolean(),
@@ -25,7 +25,7 @@ export const SESSION_DOCUMENT: DocumentDefinition<StoredSession> = {
   initialValue: { user: null, expiredEmail: null, hasAnsweredSignIn: false, pendingRelease: null },
 };
 
-const issuedTokenSchema = z.object({ userId: z.string(), token: z.string() }).readonly();
+const issuedTokenSchema = z.object({ user: userSchema, token: z.string() }).readonly();
 export type IssuedToken = z.infer<typeof issuedTokenSchema>;
 
 /** An unreadable secret, as after Android has replaced its keystore key, counts as absent. */

@@ -18,6 +18,13 @@ import { type CollectionSnapshot, StoredCollection } from "../../storage/StoredC
 const KEY_PREFIX = "plans/";
 const MAX_UNDO_STEP_COUNT = 100;
 
+export const PLAN_FORMAT = {
+  schemaVersion: 1,
+  schema: planSchema,
+  userDataLabel: "plans",
+  getId: (plan: Plan): string => plan.id,
+};
+
 export interface UndoStep {
   /** Names the edit for the user: "Remove Sharpy". */
   readonly label: string;
@@ -50,11 +57,8 @@ export class PlanService {
     private readonly documents: DocumentStorage,
   ) {
     this.collection = new StoredCollection<Plan>(documents, {
+      ...PLAN_FORMAT,
       keyPrefix: KEY_PREFIX,
-      schemaVersion: 1,
-      schema: planSchema,
-      userDataLabel: "plans",
-      getId: (plan) => plan.id,
     });
     this.state = this.collection;
     this.undoSteps = this.undoState;

@@ -1,12 +1,6 @@
-import { ApiError } from "../../protocol/ApiError";
+import { getRefusalCode } from "../../protocol/ApiError";
 import type { AccountQueue } from "./AccountQueue";
 import type { QueuedWrite, RefusalCodes, WriteKind } from "./writeKind";
-
-/** The error code when `error` means that the same request can never succeed. A 401 ends with the next sign-in. */
-function getRefusalCode(error: unknown): string | null {
-  if (!(error instanceof ApiError) || error.kind !== "refused" || error.response?.status === 401) return null;
-  return error.response?.code ?? null;
-}
 
 async function sendBatch(kind: WriteKind, batch: readonly QueuedWrite[]): Promise<RefusalCodes> {
   if ("uploadBatch" in kind) return kind.uploadBatch(batch);
