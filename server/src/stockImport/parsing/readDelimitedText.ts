@@ -13,7 +13,8 @@ const DELIMITER_DECLARATION = /^"?sep=.*\n/i;
 
 /** Excel saves text as UTF-8, as UTF-16 (the only one with zero bytes), or in the ANSI code page. */
 function decodeText(bytes: Buffer): string {
-  if (bytes.subarray(0, 100).includes(0)) return iconv.decode(bytes, "utf-16");
+  if (bytes.subarray(0, 100).includes(0))
+    return iconv.decode(bytes, bytes[0] === 0xfe ? "utf-16be" : "utf-16le");
   return iconv.decode(bytes, isUtf8(bytes) ? "utf-8" : "windows-1252");
 }
 
