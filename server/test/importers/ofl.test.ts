@@ -34,9 +34,12 @@ describe("OFL fixtures", () => {
     );
   });
 
-  it("refuses a file that has no brand directory", () => {
-    expect(getCause(createOflFile({}, "wash.json"))).toContain("directory named after its brand");
-  });
+  it.each(["wash.json", "/downloads/fixtures.zip/wash.json"])(
+    "refuses %s, which has no brand directory",
+    (path) => {
+      expect(getCause(createOflFile({}, path))).toContain("directory named after its brand");
+    },
+  );
 
   it("reads dimensions as width, height and depth", () => {
     expect(parseRecord({ physical: { dimensions: [300, 400, 200] } })).toMatchObject({

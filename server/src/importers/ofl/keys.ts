@@ -11,7 +11,8 @@ export interface OflKeys {
 export function getOflKeys(path: string): OflKeys {
   const { dir, name } = posix.parse(path.replaceAll("\\", "/"));
   const manufacturerKey = posix.basename(dir);
-  if (/^\.*$/.test(manufacturerKey)) {
+  // The root of an archive has the path "<archive>.zip/", which names no brand.
+  if (/^\.*$|\.zip$/i.test(manufacturerKey)) {
     throw new ImportError("an Open Fixture Library file must be in a directory named after its brand");
   }
   return { manufacturerKey, fixtureKey: name };
