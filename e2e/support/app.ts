@@ -6,9 +6,10 @@ async function waitUntilLaunched(page: Page) {
   await expect(page.getByRole("button", { name: "Settings" })).toBeVisible();
 }
 
-/** Opens a freshly installed app on its first tab. */
+/** Opens a freshly installed app on its first tab, without an account. */
 export async function launchApp(page: Page) {
   await page.goto("/");
+  await page.getByRole("button", { name: "Continue without account" }).click();
   await waitUntilLaunched(page);
 }
 

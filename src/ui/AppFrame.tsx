@@ -9,6 +9,7 @@ import { DialogProvider } from "./components/dialogs/DialogProvider";
 import { ToastProvider } from "./components/feedback/ToastProvider";
 import { ServicesContext } from "./hooks/useServices";
 import { RootNavigator } from "./navigation/RootNavigator";
+import { AccountEvents } from "./screens/account/AccountEvents";
 import { colours } from "./theme/theme";
 
 const NAVIGATION_THEME: Theme = {
@@ -44,6 +45,7 @@ export function AppFrame({ services, initialState }: AppFrameProps): ReactElemen
               <ToastProvider>
                 <DialogProvider>
                   <RootNavigator />
+                  <AccountEvents />
                 </DialogProvider>
               </ToastProvider>
             </NavigationContainer>

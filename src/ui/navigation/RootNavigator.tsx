@@ -3,6 +3,12 @@ import type { ReactElement } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { ScreenErrorBoundary } from "../components/feedback/ScreenErrorBoundary";
 import { DipSwitchScreen } from "../screens/dip/DipScreens";
+import { useServices } from "../hooks/useServices";
+import { SignInCodeScreen } from "../screens/account/SignInCodeScreen";
+import { SignInScreen } from "../screens/account/SignInScreen";
+import { DataCreditsScreen } from "../screens/settings/DataCreditsScreen";
+import { SettingsScreen } from "../screens/settings/SettingsScreen";
+import { SupportScreen } from "../screens/settings/SupportScreen";
 import { MainTabs } from "./MainTabs";
 import type { StackParamList } from "./routes";
 
@@ -10,8 +16,10 @@ const Stack = createNativeStackNavigator<StackParamList>();
 
 export function RootNavigator(): ReactElement {
   const isMotionReduced = useReducedMotion();
+  const { hasAnsweredSignIn } = useServices().session.getSnapshot();
   return (
     <Stack.Navigator
+      initialRouteName={hasAnsweredSignIn ? "Tabs" : "SignIn"}
       screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}
       screenLayout={({ children, navigation }) => (
         <ScreenErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
@@ -31,6 +39,11 @@ export function RootNavigator(): ReactElement {
       {/* Planner */}
 
       {/* Account */}
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Support" component={SupportScreen} />
+      <Stack.Screen name="DataCredits" component={DataCreditsScreen} />
 
       {/* Company */}
 

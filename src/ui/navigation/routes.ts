@@ -33,7 +33,10 @@ export type StackParamList = {
   AddToPlan: { readonly fixtureId: string; readonly modeId: string };
 
   // Account
-  SignIn: undefined;
+  /** Success leads to Home, or with `returnsToCaller` back to the screen that opened Sign-in. */
+  SignIn: { readonly returnsToCaller?: boolean } | undefined;
+  SignInCode: { readonly email: string; readonly returnsToCaller?: boolean };
+  DataCredits: undefined;
   Settings: undefined;
   Support: { readonly subject?: string; readonly message?: string } | undefined;
 
