@@ -8,6 +8,7 @@ import { UnreadableDataNotice } from "../components/feedback/UnreadableDataNotic
 import { InsetBoundary } from "../components/layout/InsetBoundary";
 import { DipTabScreen } from "../screens/dip/DipScreens";
 import { SavedScreen } from "../screens/saved/SavedScreen";
+import { CompanyScreen } from "../screens/company/CompanyScreen";
 import { colours } from "../theme/theme";
 import { MainHeader } from "./MainHeader";
 import type { TabParamList } from "./routes";
@@ -37,6 +38,7 @@ export function MainTabs(): ReactElement {
           <Tab.Screen name="DIP" component={DipTabScreen} options={{ swipeEnabled: false }} />
 
           {/* Company */}
+          <Tab.Screen name="Company" component={CompanyScreen} />
         </Tab.Navigator>
         <UnreadableDataNotice />
       </InsetBoundary>

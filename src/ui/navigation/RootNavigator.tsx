@@ -9,6 +9,8 @@ import { SignInScreen } from "../screens/account/SignInScreen";
 import { DataCreditsScreen } from "../screens/settings/DataCreditsScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { SupportScreen } from "../screens/settings/SupportScreen";
+import { PlanShortageScreen } from "../screens/company/PlanShortageScreen";
+import { LocationsScreen } from "../screens/inventory/LocationsScreen";
 import { MainTabs } from "./MainTabs";
 import type { StackParamList } from "./routes";
 
@@ -46,6 +48,8 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="DataCredits" component={DataCreditsScreen} />
 
       {/* Company */}
+      <Stack.Screen name="Locations" component={LocationsScreen} />
+      <Stack.Screen name="PlanShortage" component={PlanShortageScreen} />
 
       {/* Stock import and history */}
     </Stack.Navigator>

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { InventoryFixture, InventoryRow } from "../../domain/inventory/inventory";
 
 export type TabParamList = {
   Fixtures: { readonly brandId?: string } | undefined;
@@ -41,8 +42,21 @@ export type StackParamList = {
   Support: { readonly subject?: string; readonly message?: string } | undefined;
 
   // Company
+  CompanyFixtures: { readonly companyId: string };
+  Inventory: { readonly companyId: string; readonly locationId?: string };
+  InventoryRow: { readonly companyId: string; readonly rowKey: string };
+  InventoryAdd: {
+    readonly companyId: string;
+    readonly fixture: InventoryFixture;
+    readonly locationId?: string;
+  };
+  InventoryEdit: { readonly companyId: string; readonly row: InventoryRow };
+  Locations: { readonly companyId: string };
+  PlanShortage: { readonly companyId: string; readonly planId: string };
 
   // Stock import and history
+  StockImport: { readonly companyId: string };
+  InventoryHistory: { readonly companyId: string; readonly fixtureId?: string; readonly locationId?: string };
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

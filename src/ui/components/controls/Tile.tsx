@@ -48,7 +48,7 @@ export function Tile({ label, onPress, corner, variant = "neutral", children }: 
   );
 }
 
-function getRaisedStyle(variant: ButtonVariant, isPressed: boolean): StyleProp<ViewStyle> {
+export function getRaisedStyle(variant: ButtonVariant, isPressed: boolean): StyleProp<ViewStyle> {
   const { fill, edge } = buttonColours[variant];
   return [styles.raised, { backgroundColor: fill, borderBottomColor: edge }, isPressed && styles.pressed];
 }

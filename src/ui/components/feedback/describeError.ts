@@ -1,3 +1,4 @@
+import { EDIT_REFUSAL_MESSAGES, InventoryEditError } from "../../../domain/inventory/InventoryEditError";
 import { ApiError } from "../../../protocol/ApiError";
 import { StorageError } from "../../../storage/StorageError";
 
@@ -11,6 +12,7 @@ export function describeError(error: unknown, messagesByCode: ErrorMessages = {}
       ? "This was saved by a newer version of Rigbook. Update the app to change it."
       : "Couldn't save on this device. Free some storage and try again.";
   }
+  if (error instanceof InventoryEditError) return EDIT_REFUSAL_MESSAGES[error.code];
   if (!(error instanceof ApiError)) return "Something went wrong. Please try again.";
   if (!error.response) return "Can't reach Rigbook. Check your connection and try again.";
 

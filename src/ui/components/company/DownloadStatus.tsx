@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+import { useAction } from "../../hooks/useAction";
+import { useObservable } from "../../hooks/useObservable";
+import { useServices } from "../../hooks/useServices";
+import { RaisedButton } from "../controls/RaisedButton";
+import { LoadingMessage, StatusMessage } from "../feedback/StatusMessage";
+
+interface DownloadStatusProps {
+  /** Completes "Loading …", such as "the inventory". */
+  readonly subject: string;
+  readonly hasFailed: boolean;
+  readonly onRetry: () => Promise<void>;
+}
+
+/** Stands in for company data that has not reached this device yet. */
+export function DownloadStatus({ subject, hasFailed, onRetry }: DownloadStatusProps): ReactElement {
+  const isOnline = useObservable(useServices().sync.isOnline);
+  const retry = useAction(onRetry);
+  if (!hasFailed) return <LoadingMessage label={`Loading ${subject}…`} />;
+  if (!isOnline) {
+    const message = `Connect once to bring ${subject} to this device. After that, no signal is needed.`;
+    return <StatusMessage icon="cloud-off-outline" title="Available when online" message={message} />;
+  }
+  return (
+    <StatusMessage
+      icon="sync-alert"
+      tone="error"
+      title={`Couldn’t load ${subject}`}
+      message="Check your connection and try again."
+    >
+      <RaisedButton label="Try again" variant="accent" isBusy={retry.isRunning} onPress={retry.run} />
+    </StatusMessage>
+  );
+}

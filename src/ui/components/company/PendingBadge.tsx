@@ -1,0 +1,6 @@
+import type { ReactElement } from "react";
+import { Badge } from "../Badge";
+
+export function PendingBadge(): ReactElement {
+  return <Badge label="Pending" tone="accent" />;
+}
