@@ -6,6 +6,8 @@ import { createWrite, fetchInventory, sendWrites } from "../support/inventory.js
 
 const LOCATION_NAMES = ["Warehouse", "Van", "Dock", "Studio"];
 
+export type NetworkEvent = "sync" | "loseResponse" | "restartDuringRead";
+
 export interface Edit {
   readonly type: InventoryWrite["type"];
   readonly fixtureIndex: number;

@@ -5,7 +5,7 @@ import type { InventoryPage } from "../../src/inventory/inventorySchemas.js";
 import { publishTestFixture } from "../support/catalogue.js";
 import { createStockedCompany, fetchHistory, fetchInventory } from "../support/inventory.js";
 import { useTestServer } from "../support/testServer.js";
-import { type Edit, SimulatedDevice } from "./SimulatedDevice.js";
+import { type Edit, type NetworkEvent, SimulatedDevice } from "./SimulatedDevice.js";
 
 const STEP_COUNT = 300;
 const CLOCK_ERRORS_MINUTES = [0, -7, 5];
@@ -26,7 +26,7 @@ const editArbitrary: fc.Arbitrary<Edit> = fc.record({
   otherLocationIndex: fc.nat(11),
   quantity: fc.nat(40),
 });
-const stepArbitrary = fc.record({
+const stepArbitrary = fc.record<{ deviceIndex: number; action: Edit | NetworkEvent }>({
   deviceIndex: fc.nat(2),
   action: fc.oneof(
     { weight: 3, arbitrary: editArbitrary },

@@ -198,7 +198,10 @@ describe("mutated files give valid rows or a named error", () => {
 
   test.each<[string, (mutations: Parameters<typeof mutateText>[1]) => Buffer]>([
     ["CSV bytes", (mutations) => mutateBytes(Buffer.from(formatText()), mutations)],
-    ["UTF-16 bytes", (mutations) => mutateBytes(iconv.encode(formatText(), "utf-16"), mutations)],
+    [
+      "UTF-16 bytes",
+      (mutations) => mutateBytes(iconv.encode(formatText(), "utf-16le", { addBOM: true }), mutations),
+    ],
     ["XLSX bytes", (mutations) => mutateBytes(workbook, mutations)],
     ["sheet XML", (mutations) => editSheetXml(workbook, (xml) => mutateText(xml, mutations))],
   ])("for mutated %s", async (_part, mutateFile) => {

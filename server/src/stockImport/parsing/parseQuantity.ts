@@ -20,7 +20,7 @@ export function parseQuantity(cell: Cell): number | QuantityProblemCode {
   if (typeof cell === "number") return checkRange(cell);
   if (cell.trim() === "") return "quantity_missing";
 
-  const text = cell.trim().replace(UNIT_AFFIX, "");
+  const text = cell.normalize("NFKC").trim().replace(UNIT_AFFIX, "");
   if (AMBIGUOUS_NUMBER.test(text)) return "quantity_ambiguous";
   const digits = WHOLE_NUMBER.exec(text.replace(GROUPED_THOUSANDS, "$1$2"))?.[1];
   return digits === undefined ? "quantity_not_whole_number" : checkRange(Number(digits));

@@ -6,16 +6,19 @@ import { findHeader, HEADER_SEARCH_ROW_COUNT } from "./header.js";
 import { StockFileError } from "./StockFileError.js";
 import { createRowLimitError, hasContent, type Table, type TableRow } from "./table.js";
 
+const UTF_16_ENCODINGS_BY_MARK: Readonly<Record<string, "utf-16le" | "utf-16be">> = {
+  fffe: "utf-16le",
+  feff: "utf-16be",
+};
 const DELIMITERS = [",", ";", "\t", "|"];
 const DELIMITER_SAMPLE_LENGTH = 64 * 1024;
 /** Excel's delimiter declaration, which it does not show as a row. */
 const DELIMITER_DECLARATION = /^"?sep=.*\n/i;
 
-/** Excel saves text as UTF-8, as UTF-16 (the only one with zero bytes), or in the ANSI code page. */
+/** Excel saves text as UTF-16 with a byte order mark, as UTF-8, or in the ANSI code page. */
 function decodeText(bytes: Buffer): string {
-  if (bytes.subarray(0, 100).includes(0))
-    return iconv.decode(bytes, bytes[0] === 0xfe ? "utf-16be" : "utf-16le");
-  return iconv.decode(bytes, isUtf8(bytes) ? "utf-8" : "windows-1252");
+  const utf16Encoding = UTF_16_ENCODINGS_BY_MARK[bytes.toString("hex", 0, 2)];
+  return iconv.decode(bytes, utf16Encoding ?? (isUtf8(bytes) ? "utf-8" : "windows-1252"));
 }
 
 /** Titles and notes mislead frequency-based guessing, so take the delimiter that yields a header. */
