@@ -26,7 +26,7 @@ const editArbitrary: fc.Arbitrary<Edit> = fc.record({
   otherLocationIndex: fc.nat(11),
   quantity: fc.nat(40),
 });
-const stepArbitrary = fc.record<{ deviceIndex: number; action: Edit | NetworkEvent }>({
+const stepArbitrary: fc.Arbitrary<{ deviceIndex: number; action: Edit | NetworkEvent }> = fc.record({
   deviceIndex: fc.nat(2),
   action: fc.oneof(
     { weight: 3, arbitrary: editArbitrary },
@@ -46,9 +46,8 @@ describe.each([1, 2, 3, 4])("three devices with seed %i", (seed) => {
     devices = clients.map(
       (client, index) => new SimulatedDevice(client, fixtureIds, CLOCK_ERRORS_MINUTES[index]!),
     );
-    for (const [minute, { deviceIndex, action }] of fc
-      .sample(stepArbitrary, { seed, numRuns: STEP_COUNT })
-      .entries()) {
+    const steps = fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT });
+    for (const [minute, { deviceIndex, action }] of steps.entries()) {
       const device = devices[deviceIndex]!;
       if (typeof action === "string") await device[action]();
       else device.edit(action, minute);
