@@ -1,4 +1,3 @@
-import { sql } from "drizzle-orm";
 import { afterAll, expect, onTestFinished, test } from "vitest";
 import { type MailMessage, MailQueue } from "../../src/mail/MailQueue.js";
 import { SmtpListener, waitForEmptyMailQueue, waitForMailFailure } from "../support/SmtpListener.js";
