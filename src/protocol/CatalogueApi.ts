@@ -5,8 +5,10 @@ import type { ApiClient } from "./ApiClient";
 import { hasErrorCode } from "./ApiError";
 import { assembleFixtures, extractSummary, type CataloguePage } from "./cataloguePage";
 
-/** The largest brand takes about a minute at 50 kbit/s, which a crowded venue's network can fall to. */
+/** Lets the largest brand finish on a crowded venue's network. */
 const DOWNLOAD_TIMEOUT_MS = 90_000;
+/** The most that the server returns. */
+const MAX_SEARCH_RESULT_COUNT = 500;
 
 export interface RemoteIndex {
   readonly cursor: string;
@@ -79,6 +81,7 @@ export class CatalogueApi {
   ): Promise<readonly FixtureSummary[]> {
     const query = {
       q: text,
+      limit: MAX_SEARCH_RESULT_COUNT,
       type: filters.type ? [filters.type] : undefined,
       brandId: filters.brandId ? [filters.brandId] : undefined,
       minPowerW: filters.power?.minW ?? undefined,

@@ -17,6 +17,8 @@ export interface CatalogueState {
   readonly index: CatalogueIndex | null;
   /** The downloaded brands, by brand ID. All snapshots share this map. */
   readonly storedBrands: ReadonlyMap<string, Bundle>;
+  /** The pinned fixtures whose brand is not downloaded, by fixture ID. All snapshots share this map. */
+  readonly storedPins: ReadonlyMap<string, Bundle>;
 }
 
 /** Reads the catalogue: from the device where it can, else from the server. */
@@ -33,7 +35,11 @@ export class CatalogueService {
     private readonly pins: PinnedFixtures,
     private readonly requestSync: () => void,
   ) {
-    const getState = (): CatalogueState => ({ index: this.index, storedBrands: storage.brands.bundlesById });
+    const getState = (): CatalogueState => ({
+      index: this.index,
+      storedBrands: storage.brands.bundlesById,
+      storedPins: storage.pins.bundlesById,
+    });
     this.state = new ObservableState(getState());
     storage.index.state.subscribe(() => this.unindexedSummaries.clear());
     for (const source of [storage.index.state, storage.brands.bundles, storage.pins.bundles]) {

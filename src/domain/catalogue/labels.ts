@@ -19,7 +19,7 @@ export const FIXTURE_SOURCE_LABELS: Readonly<Record<FixtureSource, string>> = {
   qlcplus: "QLC+",
 };
 
-const MAX_LISTED_FOOTPRINTS = 3;
+const MAX_LISTED_FOOTPRINTS = 2;
 
 /** Formats ascending `footprints` as "14 / 25 ch", or as a range such as "3–48 ch" when there are many. */
 export function formatFootprints(footprints: readonly number[]): string {

@@ -1,4 +1,6 @@
 import type { FixtureSummary, FixtureType } from "../catalogue/fixture";
+import { formatNumber } from "../format/numbers";
+import { formatWatts } from "../format/units";
 
 /** An inclusive range of watts. A null bound is open. */
 export interface PowerRange {
@@ -33,4 +35,10 @@ export function matchesFilters(summary: FixtureSummary, filters: SearchFilters):
     (filters.power === null || isInPowerRange(summary.powerW, filters.power)) &&
     (filters.footprint === null || summary.footprints.includes(filters.footprint))
   );
+}
+
+export function formatPowerRange({ minW, maxW }: PowerRange): string {
+  if (minW === null) return maxW === null ? "Any power" : `Up to ${formatWatts(maxW)}`;
+  if (maxW === null) return `${formatWatts(minW)} or more`;
+  return minW === maxW ? formatWatts(maxW) : `${formatNumber(minW)}–${formatWatts(maxW)}`;
 }

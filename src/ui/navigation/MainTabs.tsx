@@ -7,6 +7,8 @@ import { ScreenErrorBoundary } from "../components/feedback/ScreenErrorBoundary"
 import { UnreadableDataNotice } from "../components/feedback/UnreadableDataNotice";
 import { InsetBoundary } from "../components/layout/InsetBoundary";
 import { DipTabScreen } from "../screens/dip/DipScreens";
+import { BrandsScreen } from "../screens/brands/BrandsScreen";
+import { HomeScreen } from "../screens/home/HomeScreen";
 import { SavedScreen } from "../screens/saved/SavedScreen";
 import { CompanyScreen } from "../screens/company/CompanyScreen";
 import { colours } from "../theme/theme";
@@ -27,7 +29,8 @@ export function MainTabs(): ReactElement {
           screenOptions={{ ...TAB_OPTIONS, tabBarScrollEnabled: true, animationEnabled: !isMotionReduced }}
           screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
         >
-          {/* Fixtures, Brands */}
+          <Tab.Screen name="Fixtures" component={HomeScreen} />
+          <Tab.Screen name="Brands" component={BrandsScreen} />
 
           {/* A row swipe would also switch tabs. */}
           <Tab.Screen name="Saved" component={SavedScreen} options={{ swipeEnabled: false }} />

@@ -11,6 +11,7 @@ import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { SupportScreen } from "../screens/settings/SupportScreen";
 import { PlanShortageScreen } from "../screens/company/PlanShortageScreen";
 import { LocationsScreen } from "../screens/inventory/LocationsScreen";
+import { DownloadsScreen } from "../screens/downloads/DownloadsScreen";
 import { MainTabs } from "./MainTabs";
 import type { StackParamList } from "./routes";
 
@@ -32,6 +33,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Tabs" component={MainTabs} />
 
       {/* Catalogue */}
+      <Stack.Screen name="Downloads" component={DownloadsScreen} />
 
       {/* Fixture */}
 

@@ -17,6 +17,8 @@ export interface Option<T> {
   readonly description?: string;
   /** Shown at the right, such as a count. */
   readonly detail?: string;
+  /** Other names that the search field finds this option by. */
+  readonly keywords?: readonly string[];
   readonly icon?: IconName;
   readonly isDestructive?: boolean;
 }
@@ -65,8 +67,8 @@ export function OptionDialog<T>(props: OptionDialogProps<T>): ReactElement {
   }
 
   const needle = searchText.trim().toLowerCase();
-  const matches = options.filter(({ label, detail = "" }) =>
-    `${label} ${detail}`.toLowerCase().includes(needle),
+  const matches = options.filter(({ label, detail = "", keywords = [] }) =>
+    [label, detail, ...keywords].join(" ").toLowerCase().includes(needle),
   );
   return (
     <Dialog title={title} onDismiss={() => onClose(null)} isFullHeight>

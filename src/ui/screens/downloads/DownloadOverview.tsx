@@ -1,0 +1,81 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import type { Brand, BrandSizes } from "../../../domain/catalogue/CatalogueIndex";
+import { formatBytes } from "../../../domain/format/numbers";
+import { AppText } from "../../components/AppText";
+import { RaisedButton } from "../../components/controls/RaisedButton";
+import { SwitchRow } from "../../components/controls/SwitchRow";
+import { Notice } from "../../components/feedback/Notice";
+import { useAction } from "../../hooks/useAction";
+import { useObservable } from "../../hooks/useObservable";
+import { useServices } from "../../hooks/useServices";
+import { spacing } from "../../theme/theme";
+import { StorageCard } from "./StorageCard";
+
+interface DownloadOverviewProps {
+  readonly brands: readonly Brand[];
+  /** Null until the server has been reached. */
+  readonly listedBrands: readonly (Brand & BrandSizes)[] | null;
+}
+
+function describeManuals(listedBrands: DownloadOverviewProps["listedBrands"]): string {
+  const byteCount = listedBrands?.reduce((sum, { manualBytes }) => sum + manualBytes, 0);
+  const explanation = "Manuals that you open are always kept.";
+  return byteCount ? `${formatBytes(byteCount)} for all brands. ${explanation}` : explanation;
+}
+
+/** The controls for the catalogue as a whole. */
+export function DownloadOverview({ brands, listedBrands }: DownloadOverviewProps): ReactElement {
+  const { catalogue, downloads, sync } = useServices();
+  const isOnline = useObservable(sync.isOnline);
+  const { includesManuals, isEverything } = useObservable(downloads.settings);
+  const { storedBrands } = useObservable(catalogue.state);
+  const isDownloading = useObservable(downloads.state, ({ status }) => status === "downloading");
+  const setIncludesManuals = useAction((value: boolean) => downloads.setIncludesManuals(value));
+
+  const isMissing = ({ id }: Brand): boolean => !storedBrands.has(id);
+  const remainingByteCount = listedBrands
+    ?.filter(isMissing)
+    .reduce((sum, brand) => sum + downloads.getDownloadByteCount(brand), 0);
+
+  return (
+    <View style={styles.overview}>
+      <StorageCard brands={brands} />
+      {isEverything && !brands.some(isMissing) ? (
+        <Notice
+          kind="success"
+          title="Everything is downloaded"
+          message="New fixtures and corrections arrive whenever you're online."
+        />
+      ) : (
+        <View style={styles.action}>
+          <RaisedButton
+            label="Download everything"
+            icon="download"
+            variant="accent"
+            isBusy={isDownloading}
+            onPress={() => void downloads.downloadEverything()}
+          />
+          <AppText variant="caption" tone="textSecondary" style={styles.estimate}>
+            {!isOnline && "You're offline. Connect to download more."}
+            {isOnline &&
+              remainingByteCount !== undefined &&
+              `About ${formatBytes(remainingByteCount)}, photos included`}
+          </AppText>
+        </View>
+      )}
+      <SwitchRow
+        label="Include manuals"
+        description={describeManuals(listedBrands)}
+        value={includesManuals}
+        onChange={(value) => void setIncludesManuals.run(value)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: spacing.md, padding: spacing.md },
+  action: { gap: spacing.sm },
+  estimate: { textAlign: "center" },
+});
