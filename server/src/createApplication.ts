@@ -12,6 +12,11 @@ import { createValidationPipe } from "./http/createValidationPipe.js";
 import { createNestLogger, createRequestLogger } from "./http/logging.js";
 import { isStockFileUpload, isStockImportConfirmation } from "./stockImport/requestMatchers.js";
 
+/** The API serves no pages, so its content security policy allows nothing. */
+const SECURITY_HEADERS = {
+  contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'" } },
+};
+
 /** Builds the application with its middleware. The caller starts it with `listen`. */
 export async function createApplication(
   config: ServerConfig,
@@ -25,7 +30,7 @@ export async function createApplication(
   application.set("trust proxy", config.trustedProxyCount);
   // Routes that can be cached set their own ETag and Cache-Control.
   application.set("etag", false);
-  application.use(createRequestLogger(logger), setDefaultHeaders, helmet(), compression());
+  application.use(createRequestLogger(logger), setDefaultHeaders, helmet(SECURITY_HEADERS), compression());
   application.useBodyParser("raw", { type: isStockFileUpload, limit: MAX_IMPORT_FILE_BYTES });
   application.useBodyParser("json", { type: isStockImportConfirmation, limit: MAX_IMPORT_BODY_BYTES });
   application.useBodyParser("json", { limit: MAX_JSON_BODY_BYTES });

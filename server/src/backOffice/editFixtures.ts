@@ -34,7 +34,7 @@ export async function editFixture(
  * Stores the fields of `statement` in the fixture's editor record, and lists the fixture if it was unpublished.
  * Fields that the statement omits keep the value of an earlier statement; null withdraws one.
  */
-export function publishRecord({ database }: BackOffice, statement: object): Promise<FixtureOutcome> {
+export async function publishRecord({ database }: BackOffice, statement: object): Promise<FixtureOutcome> {
   const stated = parseSourceRecord({ ...statement, source: "editor" });
   const fixtureId = getFixtureId(stated);
   return editFixture(

@@ -9,7 +9,12 @@ const environmentSchema = z.object({
     .url({ protocol: /^postgres(ql)?$/, error: "Expected postgres://user:password@host:port/database" })
     .default(DEFAULT_DATABASE_URL),
   HOST: z.string().min(1).default("127.0.0.1"),
-  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  PORT: z
+    .string()
+    .regex(/^\d+$/, "Expected a port number")
+    .transform(Number)
+    .pipe(z.int().max(65535))
+    .default(3000),
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, error: "Expected smtp://host:port or smtps://user:password@host:port" })
     .default("smtp://127.0.0.1:1025"),

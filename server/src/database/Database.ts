@@ -18,6 +18,7 @@ export class Database extends NodePgDatabase {
       connectionString: databaseUrl,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       keepAlive: true,
+      keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     });
     // A lost connection rejects its queries and leaves the pool. Its "error" event adds nothing,
     // but would end the process if it had no listener.

@@ -3,6 +3,7 @@ import type { Request, RequestHandler, Response } from "express";
 import { type DestinationStream, type Logger, pino } from "pino";
 import { pinoHttp } from "pino-http";
 import { unwrapQueryError } from "../database/databaseErrors.js";
+import { getErrorMessage } from "../getErrorMessage.js";
 
 export function createLogger(level: string, destination?: DestinationStream): Logger {
   return pino({ level, serializers: { err: serializeError } }, destination);
@@ -27,7 +28,9 @@ export function createNestLogger(logger: Logger): LoggerService {
   return {
     log: (message: unknown) => logger.debug(message),
     warn: (message: unknown) => logger.warn(message),
-    error: (message: unknown) => logger.error(message instanceof Error ? { err: message } : message),
+    // Without an explicit message, pino would copy the error's own, which can hold query parameters.
+    error: (message: unknown) =>
+      logger.error(message instanceof Error ? { err: message } : {}, getErrorMessage(message)),
   };
 }
 

@@ -1,6 +1,10 @@
 import type { BackOffice } from "../../src/backOffice/BackOffice.js";
 import { publishRecord } from "../../src/backOffice/editFixtures.js";
-import { type CataloguePage, cataloguePageSchema } from "../../src/catalogue/catalogueSchemas.js";
+import {
+  catalogueIndexSchema,
+  type CataloguePage,
+  cataloguePageSchema,
+} from "../../src/catalogue/catalogueSchemas.js";
 import { MediaStore } from "../../src/media/MediaStore.js";
 import type { TestServer } from "./testServer.js";
 
@@ -47,6 +51,10 @@ export async function fetchChanges(server: TestServer, since?: string) {
   };
 }
 
-export async function fetchCursor(server: TestServer): Promise<string> {
-  return (await server.http.get("/catalogue/index").expect(200)).body.cursor;
+export async function fetchIndex(server: TestServer) {
+  return catalogueIndexSchema.parse((await server.http.get("/catalogue/index").expect(200)).body);
+}
+
+export async function fetchCursor(server: TestServer) {
+  return (await fetchIndex(server)).cursor;
 }
