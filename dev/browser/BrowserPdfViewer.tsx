@@ -24,7 +24,13 @@ async function renderPages(uri: string): Promise<HTMLCanvasElement[]> {
   return canvases;
 }
 
-export function BrowserPdfViewer({ uri, page, onLoad, onPageChange, onError }: PdfViewerProps): ReactElement {
+export function BrowserPdfViewer({
+  uri,
+  pageRequest,
+  onLoad,
+  onPageChange,
+  onError,
+}: PdfViewerProps): ReactElement {
   const container = useRef<HTMLDivElement>(null);
   const reportLoad = useEffectEvent(onLoad);
   const reportError = useEffectEvent(onError);
@@ -39,8 +45,8 @@ export function BrowserPdfViewer({ uri, page, onLoad, onPageChange, onError }: P
   }, [uri]);
 
   useEffect(() => {
-    container.current?.children[page - 1]?.scrollIntoView({ block: "nearest" });
-  }, [page]);
+    if (pageRequest) container.current?.children[pageRequest.page - 1]?.scrollIntoView();
+  }, [pageRequest]);
 
   function reportPage({ currentTarget: { scrollTop, scrollHeight, clientHeight, children } }: UIEvent): void {
     onPageChange(Math.round((scrollTop / (scrollHeight - clientHeight)) * (children.length - 1)) + 1);

@@ -94,8 +94,8 @@ export interface ScreenWakeLock {
 export interface PdfViewerProps {
   /** A local file's URI. */
   readonly uri: string;
-  /** The 1-based page to jump to; the viewer jumps whenever it changes. */
-  readonly page: number;
+  /** The viewer jumps to the 1-based `page` whenever it receives a new object. */
+  readonly pageRequest: { readonly page: number } | null;
   readonly onLoad: (pageCount: number) => void;
   readonly onPageChange: (page: number) => void;
   readonly onError: () => void;

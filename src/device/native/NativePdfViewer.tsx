@@ -1,13 +1,24 @@
-import type { ReactElement } from "react";
+import { useEffect, useRef, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import Pdf from "react-native-pdf";
+import Pdf, { type PdfRef } from "react-native-pdf";
 import type { PdfViewerProps } from "../adapters";
 
-export function NativePdfViewer({ uri, page, onLoad, onPageChange, onError }: PdfViewerProps): ReactElement {
+export function NativePdfViewer({
+  uri,
+  pageRequest,
+  onLoad,
+  onPageChange,
+  onError,
+}: PdfViewerProps): ReactElement {
+  const viewer = useRef<PdfRef>(null);
+  useEffect(() => {
+    if (pageRequest) viewer.current?.setPage(pageRequest.page);
+  }, [pageRequest]);
+
   return (
     <Pdf
       source={{ uri }}
-      page={page}
+      ref={viewer}
       trustAllCerts={false}
       fitPolicy={0}
       maxScale={6}

@@ -12,6 +12,9 @@ import { SupportScreen } from "../screens/settings/SupportScreen";
 import { PlanShortageScreen } from "../screens/company/PlanShortageScreen";
 import { LocationsScreen } from "../screens/inventory/LocationsScreen";
 import { DownloadsScreen } from "../screens/downloads/DownloadsScreen";
+import { FixtureDetailScreen } from "../screens/fixture/FixtureDetailScreen";
+import { ManualScreen } from "../screens/fixture/ManualScreen";
+import { PhotoViewerScreen } from "../screens/fixture/PhotoViewerScreen";
 import { MainTabs } from "./MainTabs";
 import type { StackParamList } from "./routes";
 
@@ -36,6 +39,9 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Downloads" component={DownloadsScreen} />
 
       {/* Fixture */}
+      <Stack.Screen name="FixtureDetail" component={FixtureDetailScreen} />
+      <Stack.Screen name="Photos" component={PhotoViewerScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="Manual" component={ManualScreen} />
 
       {/* Compare and DIP */}
       <Stack.Screen name="DipSwitch" component={DipSwitchScreen} />

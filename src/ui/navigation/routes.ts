@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { InventoryFixture, InventoryRow } from "../../domain/inventory/inventory";
+import type { Media } from "../../domain/catalogue/fixture";
 
 export type TabParamList = {
   Fixtures: { readonly brandId?: string } | undefined;
@@ -20,6 +21,8 @@ export type StackParamList = {
 
   // Fixture
   FixtureDetail: { readonly fixtureId: string };
+  Photos: { readonly fixtureName: string; readonly photos: readonly Media[]; readonly initialIndex: number };
+  Manual: { readonly manual: Media; readonly brandId: string };
 
   // Compare and DIP
   Compare: undefined;
