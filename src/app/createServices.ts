@@ -16,6 +16,7 @@ import { PreferencesService } from "./preferences/PreferencesService";
 import { ServerClock } from "./queue/ServerClock";
 import type { WriteChannel } from "./queue/writeKind";
 import { WriteQueue } from "./queue/WriteQueue";
+import { RecentService } from "./recents/RecentService";
 import { SyncService } from "./sync/SyncService";
 
 export interface Services extends CatalogueServices, CompanyServices {
@@ -26,6 +27,7 @@ export interface Services extends CatalogueServices, CompanyServices {
   readonly session: SessionService;
   readonly accountSync: AccountSyncService;
   readonly favourites: FavouriteService;
+  readonly recents: RecentService;
   readonly writeQueue: WriteQueue;
   readonly supportTickets: WriteChannel<SupportTicket>;
   readonly preferences: PreferencesService;
@@ -53,6 +55,7 @@ export async function createServices(device: DeviceAdapters): Promise<Services> 
   const plans = new PlanService(device, documents);
   const live = new LiveProgressService(documents, plans);
   const favourites = new FavouriteService(device, documents, catalogue);
+  const recents = new RecentService(device, documents);
   const accountSync = new AccountSyncService({
     api,
     documents,
@@ -71,6 +74,7 @@ export async function createServices(device: DeviceAdapters): Promise<Services> 
     sync.lastSyncAt.load(),
     preferences.load(),
     compare.load(),
+    recents.load(),
     dipSettings.load(),
   ]);
   // Loading pins the favourites in the catalogue. Every later use of them repeats a load that failed.
@@ -86,6 +90,7 @@ export async function createServices(device: DeviceAdapters): Promise<Services> 
     session,
     accountSync,
     favourites,
+    recents,
     writeQueue,
     supportTickets,
     ...companyServices,
