@@ -1,6 +1,7 @@
 import getPort from "get-port";
 import { existsSync } from "node:fs";
 import path from "node:path";
+import { attachSampleMedia } from "./demo/attachSampleMedia";
 import { prepareDatabase, runServerScript, startApiServer, type RunningService } from "./stack/apiServer";
 import { createDatabaseIfMissing, DEFAULT_DATABASE_URL, getDatabaseUrl } from "./stack/database";
 import { startInbox } from "./stack/inbox";
@@ -45,7 +46,10 @@ async function launchDevelopment(): Promise<void> {
   const api = await trackService(startApiServer({ ...environment, HOST: "0.0.0.0", PORT: apiPort }));
   const lanHost = getLanHost();
   const getLanUrl = (url: string): string => `http://${lanHost}:${new URL(url).port}`;
-  const metro = await trackService(startMetro(lanHost, getLanUrl(api.url)));
+  const [metro] = await Promise.all([
+    trackService(startMetro(lanHost, getLanUrl(api.url))),
+    attachSampleMedia(environment),
+  ]);
   const preview = await trackService(
     startPreviewServer({ apiUrl: api.url, metroUrl: metro.url, preferredPort: 8080 }),
   );

@@ -1,6 +1,7 @@
 import type { DmxMode, FixtureDetail } from "../catalogue/fixture";
 import { FIXTURE_TYPE_LABELS } from "../catalogue/labels";
-import { formatCount, formatNumber } from "../format/numbers";
+import { formatBeamAngle } from "../catalogue/specifications";
+import { formatCount } from "../format/numbers";
 import { formatLength, formatWatts, formatWeight, NOT_LISTED, type UnitSystem } from "../format/units";
 import { getFunctionKey, getValueRangesKey } from "./channelMatching";
 import { deriveFeatures, type FixtureFeatures } from "./fixtureFeatures";
@@ -35,11 +36,6 @@ function hasVariety(keys: readonly unknown[]): boolean {
 function createRow(label: string, values: readonly string[], isFigure = false): ComparisonRow {
   const keys = values.map((value) => value.toLowerCase());
   return { label, values, isFigure, difference: hasVariety(keys) ? "content" : null };
-}
-
-function formatBeamAngle({ beamAngleMinDeg, beamAngleMaxDeg }: FixtureDetail): string {
-  const angles = [...new Set([beamAngleMinDeg, beamAngleMaxDeg])].filter((angle) => angle !== null);
-  return angles.length === 0 ? NOT_LISTED : `${angles.map((angle) => formatNumber(angle, 1)).join("–")}°`;
 }
 
 function compareSpecifications(

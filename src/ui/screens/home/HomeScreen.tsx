@@ -8,6 +8,7 @@ import { StatusMessage } from "../../components/feedback/StatusMessage";
 import { SplitView } from "../../components/layout/SplitView";
 import { useIsWideLayout } from "../../hooks/useLayout";
 import type { TabParamList } from "../../navigation/routes";
+import { FixtureDetailView } from "../fixture/FixtureDetailView";
 
 export function HomeScreen({ route }: { readonly route: RouteProp<TabParamList, "Fixtures"> }): ReactElement {
   const navigation = useNavigation();
@@ -40,7 +41,9 @@ export function HomeScreen({ route }: { readonly route: RouteProp<TabParamList, 
             title="Choose a fixture"
             message="Its specifications, DMX modes and channels appear here."
           />
-        ) : null
+        ) : (
+          <FixtureDetailView fixtureId={selectedId} />
+        )
       }
     />
   );

@@ -15,7 +15,6 @@ interface SavedFixtureRowProps {
   /** As saved; the catalogue's current summary replaces it while the fixture is listed. */
   readonly fixture: FixtureSummary;
   readonly listName: string;
-  readonly isSelected?: boolean;
   readonly onOpen: (fixture: FixtureSummary) => void;
   /** Resolves to whether the fixture was removed. */
   readonly onRemove: () => Promise<boolean>;
@@ -23,7 +22,7 @@ interface SavedFixtureRowProps {
 
 /** A fixture row that a swipe to the left, or its button, removes. */
 export function SavedFixtureRow(props: SavedFixtureRowProps): ReactElement {
-  const { listName, isSelected, onOpen, onRemove } = props;
+  const { listName, onOpen, onRemove } = props;
   const fixture = useFixtureSummary(props.fixture.id) ?? props.fixture;
   const swipeable = useRef<SwipeableMethods>(null);
 
@@ -41,7 +40,7 @@ export function SavedFixtureRow(props: SavedFixtureRowProps): ReactElement {
     >
       <View style={styles.row}>
         <View style={styles.fixture}>
-          <FixtureRow fixture={fixture} isSelected={isSelected} onPress={onOpen} />
+          <FixtureRow fixture={fixture} onPress={onOpen} />
         </View>
         <IconButton
           icon="close"
