@@ -45,20 +45,24 @@ export class CompareService {
     return this.document.load();
   }
 
+  hasFixture(fixtureId: string): boolean {
+    return includesFixture(this.state.getSnapshot().fixtures, fixtureId);
+  }
+
   /** Resolves to false, changing nothing, when the set is full and lacks `fixture`. */
   async addFixture(fixture: ComparedFixture): Promise<boolean> {
     await this.updateFixtures((fixtures) =>
-      fixtures.length === MAX_COMPARED_FIXTURES || hasFixture(fixtures, fixture.id)
+      fixtures.length === MAX_COMPARED_FIXTURES || includesFixture(fixtures, fixture.id)
         ? fixtures
         : [...fixtures, comparedFixtureSchema.parse(fixture)],
     );
-    return hasFixture(this.state.getSnapshot().fixtures, fixture.id);
+    return this.hasFixture(fixture.id);
   }
 
   /** Puts `fixture` in the column of `replacedId`. Does nothing when the set already has `fixture`. */
   replaceFixture(replacedId: string, fixture: ComparedFixture): Promise<void> {
     return this.updateFixtures((fixtures) =>
-      hasFixture(fixtures, fixture.id)
+      includesFixture(fixtures, fixture.id)
         ? fixtures
         : fixtures.map((current) =>
             current.id === replacedId ? comparedFixtureSchema.parse(fixture) : current,
@@ -89,7 +93,7 @@ export class CompareService {
     return this.updateFixtures(() => []);
   }
 
-  /** Undoes `clear`. */
+  /** Undoes `clear` or `removeFixture`. */
   restoreSet(set: CompareSet): Promise<void> {
     return this.document.update(() => set);
   }
@@ -100,12 +104,14 @@ export class CompareService {
     return this.document.update((set) => {
       const fixtures = getNextFixtures(set.fixtures);
       if (fixtures === set.fixtures) return set;
-      const modeEntries = Object.entries(set.modeIdsByFixtureId).filter(([id]) => hasFixture(fixtures, id));
+      const modeEntries = Object.entries(set.modeIdsByFixtureId).filter(([id]) =>
+        includesFixture(fixtures, id),
+      );
       return { fixtures, modeIdsByFixtureId: Object.fromEntries(modeEntries) };
     });
   }
 }
 
-function hasFixture(fixtures: readonly ComparedFixture[], fixtureId: string): boolean {
+function includesFixture(fixtures: readonly ComparedFixture[], fixtureId: string): boolean {
   return fixtures.some(({ id }) => id === fixtureId);
 }

@@ -135,7 +135,11 @@ export function compareChannels(modes: readonly DmxMode[]): ComparisonSection {
       difference: hasOtherFunction ? "content" : hasOtherValues ? "values" : null,
     };
   });
-  return { title: "Channel by channel", note: null, rows };
+  return {
+    title: "Channel by channel",
+    note: "≠ another function. ≈ the same function, with other listed values.",
+    rows,
+  };
 }
 
 /** Keeps the differing rows, and the sections that have any. */

@@ -1,5 +1,6 @@
 import { formatAddress } from "../dmx/address";
 import type { PlanUnit } from "../dmx/planUnits";
+import { formatNumber } from "../format/numbers";
 
 /** Maps the key of each ticked unit to the setting that it was ticked at. */
 export type UnitTicks = Readonly<Record<string, string>>;
@@ -24,6 +25,11 @@ export function setUnitTick(ticks: UnitTicks, unit: PlanUnit, isTicked: boolean)
 
 export function countTickedUnits(ticks: UnitTicks, units: readonly PlanUnit[]): number {
   return units.filter((unit) => isUnitTicked(ticks, unit)).length;
+}
+
+/** "12 of 40 set" */
+export function formatProgress(tickedCount: number, unitCount: number): string {
+  return `${formatNumber(tickedCount)} of ${formatNumber(unitCount)} set`;
 }
 
 /** Drops the ticks of units that were removed or whose setting changed. Returns `ticks` itself if none was. */

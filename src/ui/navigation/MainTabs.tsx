@@ -6,9 +6,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ScreenErrorBoundary } from "../components/feedback/ScreenErrorBoundary";
 import { UnreadableDataNotice } from "../components/feedback/UnreadableDataNotice";
 import { InsetBoundary } from "../components/layout/InsetBoundary";
+import { CompareBar } from "../screens/compare/CompareBar";
 import { DipTabScreen } from "../screens/dip/DipScreens";
 import { BrandsScreen } from "../screens/brands/BrandsScreen";
 import { HomeScreen } from "../screens/home/HomeScreen";
+import { LiveScreen } from "../screens/live/LiveScreen";
 import { SavedScreen } from "../screens/saved/SavedScreen";
 import { CompanyScreen } from "../screens/company/CompanyScreen";
 import { colours } from "../theme/theme";
@@ -38,11 +40,13 @@ export function MainTabs(): ReactElement {
           {/* Planner */}
 
           {/* Live, DIP */}
+          <Tab.Screen name="Live" component={LiveScreen} />
           <Tab.Screen name="DIP" component={DipTabScreen} options={{ swipeEnabled: false }} />
 
           {/* Company */}
           <Tab.Screen name="Company" component={CompanyScreen} />
         </Tab.Navigator>
+        <CompareBar />
         <UnreadableDataNotice />
       </InsetBoundary>
     </View>

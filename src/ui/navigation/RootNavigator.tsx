@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { ScreenErrorBoundary } from "../components/feedback/ScreenErrorBoundary";
+import { CompareScreen } from "../screens/compare/CompareScreen";
 import { DipSwitchScreen } from "../screens/dip/DipScreens";
 import { useServices } from "../hooks/useServices";
 import { SignInCodeScreen } from "../screens/account/SignInCodeScreen";
@@ -44,6 +45,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Manual" component={ManualScreen} />
 
       {/* Compare and DIP */}
+      <Stack.Screen name="Compare" component={CompareScreen} />
       <Stack.Screen name="DipSwitch" component={DipSwitchScreen} />
 
       {/* Planner */}
