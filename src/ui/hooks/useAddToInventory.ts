@@ -16,7 +16,7 @@ export function useAddToInventory(): (fixture: FixtureSummary, locationId?: stri
       message: "An inventory belongs to a company and is shared with its crew.",
       confirmLabel: "Sign in",
     });
-    if (isConfirmed) navigation.navigate("SignIn");
+    if (isConfirmed) navigation.navigate("SignIn", { returnsToCaller: true });
   }
 
   async function offerCompany(): Promise<void> {

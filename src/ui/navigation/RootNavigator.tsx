@@ -10,7 +10,12 @@ import { SignInScreen } from "../screens/account/SignInScreen";
 import { DataCreditsScreen } from "../screens/settings/DataCreditsScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { SupportScreen } from "../screens/settings/SupportScreen";
+import { InventoryAddScreen } from "../editors/InventoryAddScreen";
+import { InventoryEditScreen } from "../editors/InventoryEditScreen";
+import { CompanyFixturesScreen } from "../screens/company/CompanyFixturesScreen";
 import { PlanShortageScreen } from "../screens/company/PlanShortageScreen";
+import { InventoryRowScreen } from "../screens/inventory/InventoryRowScreen";
+import { InventoryScreen } from "../screens/inventory/InventoryScreen";
 import { LocationsScreen } from "../screens/inventory/LocationsScreen";
 import { DownloadsScreen } from "../screens/downloads/DownloadsScreen";
 import { FixtureDetailScreen } from "../screens/fixture/FixtureDetailScreen";
@@ -58,6 +63,11 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="DataCredits" component={DataCreditsScreen} />
 
       {/* Company */}
+      <Stack.Screen name="CompanyFixtures" component={CompanyFixturesScreen} />
+      <Stack.Screen name="Inventory" component={InventoryScreen} />
+      <Stack.Screen name="InventoryRow" component={InventoryRowScreen} />
+      <Stack.Screen name="InventoryAdd" component={InventoryAddScreen} />
+      <Stack.Screen name="InventoryEdit" component={InventoryEditScreen} />
       <Stack.Screen name="Locations" component={LocationsScreen} />
       <Stack.Screen name="PlanShortage" component={PlanShortageScreen} />
 

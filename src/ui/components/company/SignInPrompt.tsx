@@ -23,7 +23,11 @@ export function SignInPrompt(): ReactElement {
       }
     >
       {isOnline && (
-        <RaisedButton label="Sign in" variant="accent" onPress={() => navigation.navigate("SignIn")} />
+        <RaisedButton
+          label="Sign in"
+          variant="accent"
+          onPress={() => navigation.navigate("SignIn", { returnsToCaller: true })}
+        />
       )}
     </StatusMessage>
   );

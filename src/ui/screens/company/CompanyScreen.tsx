@@ -1,5 +1,5 @@
 import { type ReactElement, useCallback } from "react";
-import { DownloadStatus } from "../../components/company/DownloadStatus";
+import { FirstSyncStatus } from "../../components/company/FirstSyncStatus";
 import { SignInPrompt } from "../../components/company/SignInPrompt";
 import { RaisedButton } from "../../components/controls/RaisedButton";
 import { StatusMessage } from "../../components/feedback/StatusMessage";
@@ -26,7 +26,7 @@ export function CompanyScreen(): ReactElement {
   if (selectedCompany) return <CompanyOverview company={selectedCompany} />;
   if (isDownloaded) return <NoCompany />;
   return (
-    <DownloadStatus subject="your companies" hasFailed={hasRefreshFailed || !isOnline} onRetry={refresh} />
+    <FirstSyncStatus subject="your companies" hasFailed={hasRefreshFailed || !isOnline} onRetry={refresh} />
   );
 }
 

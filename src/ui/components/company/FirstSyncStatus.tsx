@@ -5,7 +5,7 @@ import { useServices } from "../../hooks/useServices";
 import { RaisedButton } from "../controls/RaisedButton";
 import { LoadingMessage, StatusMessage } from "../feedback/StatusMessage";
 
-interface DownloadStatusProps {
+interface FirstSyncStatusProps {
   /** Completes "Loading …", such as "the inventory". */
   readonly subject: string;
   readonly hasFailed: boolean;
@@ -13,7 +13,7 @@ interface DownloadStatusProps {
 }
 
 /** Stands in for company data that has not reached this device yet. */
-export function DownloadStatus({ subject, hasFailed, onRetry }: DownloadStatusProps): ReactElement {
+export function FirstSyncStatus({ subject, hasFailed, onRetry }: FirstSyncStatusProps): ReactElement {
   const isOnline = useObservable(useServices().sync.isOnline);
   const retry = useAction(onRetry);
   if (!hasFailed) return <LoadingMessage label={`Loading ${subject}…`} />;

@@ -1,0 +1,18 @@
+import type { ReactElement } from "react";
+import { CompanyGuard } from "../../components/company/CompanyGuard";
+import type { StackScreenProps } from "../../navigation/routes";
+import { InventoryRowDetail } from "./InventoryRowDetail";
+
+export function InventoryRowScreen({ navigation, route }: StackScreenProps<"InventoryRow">): ReactElement {
+  return (
+    <CompanyGuard companyId={route.params.companyId} title="Inventory">
+      {() => (
+        <InventoryRowDetail
+          {...route.params}
+          onRowChange={(rowKey) => navigation.setParams({ rowKey })}
+          onDelete={() => navigation.goBack()}
+        />
+      )}
+    </CompanyGuard>
+  );
+}
