@@ -13,8 +13,8 @@ const BEAM_HALF_WIDTH = 34;
 
 const FIXTURES = [
   { bodyShape: "moving_wash", colour: "blue", beamEndX: 196 },
-  { bodyShape: "moving_beam", colour: "lamp", beamEndX: 144 },
-  { bodyShape: "moving_spot", colour: "violet", beamEndX: 92 },
+  { bodyShape: "moving_spot", colour: "lamp", beamEndX: 144 },
+  { bodyShape: "moving_wash", colour: "violet", beamEndX: 92 },
 ] as const;
 
 /** Three moving heads whose beams cross. Decorative. */
@@ -38,8 +38,8 @@ export function SignInArtwork(): ReactElement {
           />
         ))}
       </Svg>
-      {FIXTURES.map(({ bodyShape }) => (
-        <View key={bodyShape}>
+      {FIXTURES.map(({ bodyShape, colour }) => (
+        <View key={colour}>
           <FixtureIllustration bodyShape={bodyShape} size={FIXTURE_SIZE} />
         </View>
       ))}

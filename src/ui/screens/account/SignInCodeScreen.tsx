@@ -78,7 +78,8 @@ export function SignInCodeScreen({ navigation, route }: StackScreenProps<"SignIn
           <Icon name="email-fast-outline" size="xl" tone="accent" />
         </View>
         <AppText tone="textSecondary" style={styles.centred}>
-          We sent a code to <AppText variant="strong">{email}</AppText>. It works for ten minutes.
+          {"We sent a code, valid for ten minutes, to\n"}
+          <AppText variant="strong">{email}</AppText>
         </AppText>
         <View style={styles.field}>
           <AppText variant="captionStrong" tone="textSecondary">
@@ -92,6 +93,7 @@ export function SignInCodeScreen({ navigation, route }: StackScreenProps<"SignIn
               {...INPUT_APPEARANCE}
               aria-label={FIELD_LABEL}
               autoFocus
+              placeholder={"·".repeat(SIGN_IN_CODE_LENGTH)}
               autoComplete="one-time-code"
               inputMode="numeric"
               value={code}
@@ -130,7 +132,7 @@ const styles = StyleSheet.create({
     backgroundColor: colours.surface,
   },
   centred: { textAlign: "center" },
-  field: { gap: spacing.xs },
+  field: { gap: spacing.xs, marginTop: spacing.sm },
   invalid: { borderColor: colours.error },
   code: {
     minHeight: sizes.touchTarget + spacing.lg,

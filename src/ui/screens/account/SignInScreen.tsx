@@ -81,7 +81,7 @@ export function SignInScreen({ navigation, route }: StackScreenProps<"SignIn">):
           control={control}
           name="email"
           label="E-mail address"
-          hint="We'll e-mail you a code. New here? This creates your account."
+          hint="New or returning, we'll e-mail you a code."
           placeholder="name@example.com"
           inputMode="email"
           autoComplete="email"

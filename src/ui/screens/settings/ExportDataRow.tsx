@@ -26,9 +26,7 @@ export function ExportDataRow(): ReactElement {
     <SummaryRow
       icon="export-variant"
       label="Export my data"
-      description={
-        user ? "Your account, favourites and plans in one file" : "Your favourites and plans in one file"
-      }
+      description={user ? "Account, favourites and plans" : "Favourites and plans"}
       trailing={isExporting ? <ActivityIndicator aria-label="Exporting" color={colours.accent} /> : undefined}
       onPress={isExporting ? undefined : () => exportFile(createExport)}
     />

@@ -21,7 +21,7 @@ export function SignOutRow({ user }: { readonly user: User }): ReactElement {
     <SummaryRow
       icon="logout"
       label="Sign out"
-      description="Removes your account's data from this device"
+      description="Clears your data from this device"
       onPress={signOut.run}
     />
   );

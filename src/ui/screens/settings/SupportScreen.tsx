@@ -1,10 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
+import { SUPPORT_TICKET_KIND } from "../../../app/account/supportTickets";
 import { type SupportTicket, supportTicketSchema } from "../../../domain/account/supportTicket";
 import { AppText } from "../../components/AppText";
 import { RaisedButton } from "../../components/controls/RaisedButton";
+import { SummaryRow } from "../../components/controls/SummaryRow";
 import { Notice } from "../../components/feedback/Notice";
+import { QueueStatus } from "../../components/feedback/QueueStatus";
 import { StatusMessage } from "../../components/feedback/StatusMessage";
 import { useToast } from "../../components/feedback/ToastProvider";
 import { FormTextField } from "../../components/forms/FormTextField";
@@ -21,9 +24,11 @@ import type { StackScreenProps } from "../../navigation/routes";
 const TITLE = "Priority support";
 
 export function SupportScreen({ navigation, route }: StackScreenProps<"Support">): ReactElement {
-  const { supportTickets, sync } = useServices();
+  const { supportTickets, sync, writeQueue } = useServices();
   const user = useUser();
   const isOnline = useObservable(sync.isOnline);
+  useObservable(writeQueue.state);
+  const pendingTickets = supportTickets.listWrites().filter(({ refusalCode }) => refusalCode === null);
   const showToast = useToast();
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(supportTicketSchema),
@@ -86,6 +91,17 @@ export function SupportScreen({ navigation, route }: StackScreenProps<"Support">
             message="You're offline. Your request will be sent when the connection returns."
           />
         )}
+        <QueueStatus kind={SUPPORT_TICKET_KIND} isPendingHidden />
+        {pendingTickets.map(({ id, payload }) => (
+          <SummaryRow
+            key={id}
+            icon="clock-outline"
+            tone="accent"
+            label={payload.subject}
+            value="Queued"
+            valueTone="accent"
+          />
+        ))}
         <FormTextField
           control={control}
           name="subject"
