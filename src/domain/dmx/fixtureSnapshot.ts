@@ -1,4 +1,4 @@
-import type { DmxMode, FixtureDetail } from "../catalogue/fixture";
+import type { DmxMode, FixtureDetail, FixtureSummary } from "../catalogue/fixture";
 import { type FixtureSnapshot, MAX_SNAPSHOT_TEXT_LENGTH } from "./plan";
 
 /** How the catalogue now differs from a row's snapshot. A row changes only when the user adopts `current`. */
@@ -6,6 +6,8 @@ export type CatalogueChange =
   | { readonly kind: "fixtureRemoved" }
   /** No mode has the row's `modeId`: the mode was removed, or renamed under a new ID. */
   | { readonly kind: "modeMissing" }
+  /** Only the fixture's summary is on the device, and it lists no mode with the row's footprint. */
+  | { readonly kind: "footprintMissing" }
   | {
       readonly kind: "factsChanged";
       readonly fields: readonly ComparedField[];
@@ -28,12 +30,18 @@ export function createFixtureSnapshot(fixture: FixtureDetail, mode: DmxMode): Fi
   };
 }
 
+/** What the device knows of a catalogue fixture. */
+export type CatalogueRecord = FixtureDetail | FixtureSummary | "removed";
+
 /** Returns null when `snapshot` agrees with the catalogue's record of its fixture. */
 export function detectCatalogueChange(
   snapshot: FixtureSnapshot,
-  fixture: FixtureDetail | "removed",
+  fixture: CatalogueRecord,
 ): CatalogueChange | null {
   if (fixture === "removed") return { kind: "fixtureRemoved" };
+  if (!("modes" in fixture)) {
+    return fixture.footprints.includes(snapshot.footprint) ? null : { kind: "footprintMissing" };
+  }
   const mode = fixture.modes.find(({ id }) => id === snapshot.modeId);
   if (!mode) return { kind: "modeMissing" };
   const current = createFixtureSnapshot(fixture, mode);

@@ -1,13 +1,17 @@
 import { formatCount, formatNumber } from "../format/numbers";
 import { formatList } from "../format/text";
 import { formatWatts, formatWeight, type UnitSystem } from "../format/units";
-import { UNIVERSE_SIZE } from "./address";
+import { formatAddressRange, UNIVERSE_SIZE } from "./address";
 import type { CatalogueChange, ComparedField } from "./fixtureSnapshot";
 import { MAX_PARTNER_COUNT } from "./intersections";
 import type { FixtureSnapshot, PlanRow } from "./plan";
 import type { PlanAnalysis } from "./planAnalysis";
 import type { PlanLimitError } from "./PlanLimitError";
 import type { PlanTotals } from "./planTotals";
+import { listRowRanges, type PlanUnit } from "./planUnits";
+import { fitsInUniverse } from "./unitLayout";
+
+const MAX_RANGE_LINE_COUNT = 4;
 
 export const NO_POSITION_LABEL = "No position";
 export const OVERFLOW_LABEL = `Ends past ${UNIVERSE_SIZE}`;
@@ -28,6 +32,18 @@ export function formatFixtureNumbers({ firstFixtureNumber, quantity }: PlanRow):
   return quantity === 1
     ? `#${firstFixtureNumber}`
     : `#${firstFixtureNumber}–${firstFixtureNumber + quantity - 1}`;
+}
+
+/** "#101", or "Unit 7" when `unit` has no fixture number. */
+export function formatUnitNumber({ fixtureNumber, unitNumber }: PlanUnit): string {
+  return fixtureNumber === null ? `Unit ${unitNumber}` : `#${fixtureNumber}`;
+}
+
+/** Returns a line for each universe that `row` reaches; of many, the first and the last. */
+export function formatRowRanges(row: PlanRow): string[] {
+  const lines = listRowRanges(row).map(formatAddressRange);
+  if (lines.length <= MAX_RANGE_LINE_COUNT) return lines;
+  return [...lines.slice(0, 1), `${lines.length - 2} more…`, ...lines.slice(-1)];
 }
 
 /** "950 W", "11.4 kW". */
@@ -55,12 +71,16 @@ function formatPartners(partners: readonly PlanRow[]): string {
   return formatList(partners.length < MAX_PARTNER_COUNT ? names : [...names, "others"]);
 }
 
+export function describeOverlap(partners: readonly PlanRow[]): string {
+  return `Overlaps ${formatPartners(partners)}`;
+}
+
 /** Returns the address errors of `row`: "Overlaps MAC Aura", "Ends past 512". */
 export function describeAddressErrors(row: PlanRow, analysis: PlanAnalysis): string[] {
   const partners = analysis.overlaps.get(row.id);
   return [
-    ...(partners ? [`Overlaps ${formatPartners(partners)}`] : []),
-    ...(analysis.overflowingRows.includes(row) ? [OVERFLOW_LABEL] : []),
+    ...(partners ? [describeOverlap(partners)] : []),
+    ...(fitsInUniverse(row.startAddress, row.footprint) ? [] : [OVERFLOW_LABEL]),
   ];
 }
 
@@ -80,6 +100,16 @@ export function summariseAddressErrors({ overlaps, overflowingRows }: PlanAnalys
   return clauses.length > 0 ? formatList(clauses) : null;
 }
 
+/** Says what auto-address will change. It returns an unmoved row as the same object. */
+export function describeAutoAddress(rows: readonly PlanRow[], addressedRows: readonly PlanRow[]): string {
+  const movedCount = addressedRows.filter((row, index) => row !== rows[index]).length;
+  const lockedCount = rows.filter((row) => row.isLocked).length;
+  const moved = movedCount === 0 ? "No row needs to move." : `${formatCount(movedCount, "row")} will move.`;
+  return lockedCount === 0
+    ? moved
+    : `${moved} ${formatCount(lockedCount, "locked row stays", "locked rows stay")} put.`;
+}
+
 export function describeCatalogueChange(
   snapshot: FixtureSnapshot,
   change: CatalogueChange,
@@ -88,6 +118,8 @@ export function describeCatalogueChange(
   if (change.kind === "fixtureRemoved") return "No longer listed in the catalogue";
   if (change.kind === "modeMissing")
     return `Mode “${snapshot.modeName}” was renamed or removed in the catalogue`;
+  if (change.kind === "footprintMissing")
+    return `The catalogue no longer lists a ${snapshot.footprint}-channel mode`;
   const { current } = change;
   const clausesByField: Record<ComparedField, string> = {
     footprint: `${formatCount(current.footprint, "channel")} (was ${snapshot.footprint})`,
@@ -98,7 +130,7 @@ export function describeCatalogueChange(
   return `The catalogue now lists ${formatList(change.fields.map((field) => clausesByField[field]))}`;
 }
 
-export function describePlanLimit({ limit, maximum }: PlanLimitError): string {
+export function describePlanLimit({ limit, maximum }: Pick<PlanLimitError, "limit" | "maximum">): string {
   if (limit === "pdfUnits") {
     return `A PDF holds up to ${formatNumber(maximum)} fixtures. Export a CSV or split the plan.`;
   }

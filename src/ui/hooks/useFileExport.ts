@@ -1,5 +1,7 @@
 import { useState } from "react";
 import type { FileExport } from "../../device/adapters";
+import { describePlanLimit } from "../../domain/dmx/planLabels";
+import { PlanLimitError } from "../../domain/dmx/PlanLimitError";
 import { createSafeFileName } from "../../domain/export/fileName";
 import { useToast } from "../components/feedback/ToastProvider";
 import { useServices } from "./useServices";
@@ -21,8 +23,12 @@ export function useFileExport(): FileExporter {
       const fileExport = await createExport();
       await sharing.shareFile({ ...fileExport, baseName: createSafeFileName(fileExport.baseName) });
       return true;
-    } catch {
-      showToast({ message: "Couldn't export the file. Nothing was lost; please try again.", isError: true });
+    } catch (error) {
+      const message =
+        error instanceof PlanLimitError
+          ? describePlanLimit(error)
+          : "Couldn't export the file. Nothing was lost; please try again.";
+      showToast({ message, isError: true });
       return false;
     } finally {
       setIsExporting(false);

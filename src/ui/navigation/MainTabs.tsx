@@ -11,6 +11,7 @@ import { DipTabScreen } from "../screens/dip/DipScreens";
 import { BrandsScreen } from "../screens/brands/BrandsScreen";
 import { HomeScreen } from "../screens/home/HomeScreen";
 import { LiveScreen } from "../screens/live/LiveScreen";
+import { PlannerScreen } from "../screens/planner/PlannerScreen";
 import { SavedScreen } from "../screens/saved/SavedScreen";
 import { CompanyScreen } from "../screens/company/CompanyScreen";
 import { colours } from "../theme/theme";
@@ -38,6 +39,7 @@ export function MainTabs(): ReactElement {
           <Tab.Screen name="Saved" component={SavedScreen} options={{ swipeEnabled: false }} />
 
           {/* Planner */}
+          <Tab.Screen name="Planner" component={PlannerScreen} />
 
           {/* Live, DIP */}
           <Tab.Screen name="Live" component={LiveScreen} />

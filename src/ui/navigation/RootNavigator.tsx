@@ -21,6 +21,15 @@ import { DownloadsScreen } from "../screens/downloads/DownloadsScreen";
 import { FixtureDetailScreen } from "../screens/fixture/FixtureDetailScreen";
 import { ManualScreen } from "../screens/fixture/ManualScreen";
 import { PhotoViewerScreen } from "../screens/fixture/PhotoViewerScreen";
+import { AddToPlanScreen } from "../screens/planner/AddToPlanScreen";
+import { NewPlanRowScreen } from "../screens/planner/NewPlanRowScreen";
+import { PlanScreen } from "../screens/planner/PlanScreen";
+import { PlanOrderScreen } from "../screens/planner/PlanOrderScreen";
+import { PlanPowerScreen } from "../screens/planner/PlanPowerScreen";
+import { PlanRowScreen } from "../screens/planner/PlanRowScreen";
+import { PlanTotalsScreen } from "../screens/planner/PlanTotalsScreen";
+import { PlanUnitsScreen } from "../screens/planner/PlanUnitsScreen";
+import { PlanUniversesScreen } from "../screens/planner/universes/PlanUniversesScreen";
 import { MainTabs } from "./MainTabs";
 import type { StackParamList } from "./routes";
 
@@ -54,6 +63,15 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="DipSwitch" component={DipSwitchScreen} />
 
       {/* Planner */}
+      <Stack.Screen name="Plan" component={PlanScreen} />
+      <Stack.Screen name="PlanRow" component={PlanRowScreen} />
+      <Stack.Screen name="NewPlanRow" component={NewPlanRowScreen} />
+      <Stack.Screen name="PlanOrder" component={PlanOrderScreen} />
+      <Stack.Screen name="PlanUnits" component={PlanUnitsScreen} />
+      <Stack.Screen name="PlanUniverses" component={PlanUniversesScreen} />
+      <Stack.Screen name="PlanTotals" component={PlanTotalsScreen} />
+      <Stack.Screen name="PlanPower" component={PlanPowerScreen} />
+      <Stack.Screen name="AddToPlan" component={AddToPlanScreen} />
 
       {/* Account */}
       <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { InventoryFixture, InventoryRow } from "../../domain/inventory/inventory";
 import type { Media } from "../../domain/catalogue/fixture";
+import type { FixtureSnapshot } from "../../domain/dmx/plan";
 
 export type TabParamList = {
   Fixtures: { readonly brandId?: string } | undefined;
@@ -34,6 +35,18 @@ export type StackParamList = {
   };
 
   // Planner
+  Plan: { readonly planId: string };
+  PlanRow: { readonly planId: string; readonly rowId: string };
+  NewPlanRow: {
+    readonly planId: string;
+    readonly fixture: FixtureSnapshot;
+    readonly opensPlanOnSave?: boolean;
+  };
+  PlanOrder: { readonly planId: string };
+  PlanUnits: { readonly planId: string; readonly rowId?: string };
+  PlanUniverses: { readonly planId: string };
+  PlanTotals: { readonly planId: string };
+  PlanPower: { readonly planId: string };
   AddToPlan: { readonly fixtureId: string; readonly modeId: string };
 
   // Account

@@ -25,6 +25,7 @@ test.each(
       { ...fixture, modes: [{ ...mode, id: "mode-2" }] },
       "Mode “Standard” was renamed or removed in the catalogue",
     ],
+    [{ id: fixture.id, footprints: [18] }, "The catalogue no longer lists a 16-channel mode"],
     ["removed", "No longer listed in the catalogue"],
   ].map(([current, expected]) => ({ current, expected })),
 )("a change is reported as: $expected", ({ current, expected }) => {

@@ -5,7 +5,7 @@ import { renderPrintDocument } from "../../export/printLayout";
 import { formatAddress } from "../address";
 import type { Plan } from "../plan";
 import { analysePlan } from "../planAnalysis";
-import { formatMode, summariseAddressErrors } from "../planLabels";
+import { formatMode, formatUnitNumber, summariseAddressErrors } from "../planLabels";
 import type { CheckedUnit } from "../unitWarnings";
 import {
   formatPdfSubtitle,
@@ -32,9 +32,8 @@ td.label { height: 33mm; padding: 2mm 3mm; border: 0.5pt dashed #000; }
 
 function renderLabel(unit: CheckedUnit | undefined, dipLayout: DipLayout): Html {
   if (!unit) return html`<td></td>`;
-  const number = unit.fixtureNumber === null ? `Unit ${unit.unitNumber}` : `#${unit.fixtureNumber}`;
   return html`<td class="label">
-    <div class="heading"><span>${number}</span><span>${unit.row.position}</span></div>
+    <div class="heading"><span>${formatUnitNumber(unit)}</span><span>${unit.row.position}</span></div>
     <span class="mono address">${formatAddress(unit)}</span> ${renderUnitWarnings(unit)}
     <div class="note"><strong>${unit.row.fixtureName}</strong> · ${formatMode(unit.row)}</div>
     ${trustMarkup(renderDipDrawing(unit.address, dipLayout))}

@@ -1,4 +1,6 @@
 import { EDIT_REFUSAL_MESSAGES, InventoryEditError } from "../../../domain/inventory/InventoryEditError";
+import { describePlanLimit } from "../../../domain/dmx/planLabels";
+import { PlanLimitError } from "../../../domain/dmx/PlanLimitError";
 import { ApiError } from "../../../protocol/ApiError";
 import { StorageError } from "../../../storage/StorageError";
 
@@ -13,6 +15,7 @@ export function describeError(error: unknown, messagesByCode: ErrorMessages = {}
       : "Couldn't save on this device. Free some storage and try again.";
   }
   if (error instanceof InventoryEditError) return EDIT_REFUSAL_MESSAGES[error.code];
+  if (error instanceof PlanLimitError) return describePlanLimit(error);
   if (!(error instanceof ApiError)) return "Something went wrong. Please try again.";
   if (!error.response) return "Can't reach Rigbook. Check your connection and try again.";
 
