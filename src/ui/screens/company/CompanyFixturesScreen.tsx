@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { FixtureSearchList } from "../../components/catalogue/FixtureSearchList";
 import { CompanyGuard } from "../../components/company/CompanyGuard";
 import { RaisedButton } from "../../components/controls/RaisedButton";
 import { StatusMessage } from "../../components/feedback/StatusMessage";
 import { Page } from "../../components/layout/Page";
 import { useInventory } from "../../hooks/useCompany";
 import type { StackScreenProps } from "../../navigation/routes";
+import { FixtureBrowser } from "../home/FixtureBrowser";
 
 const TITLE = "Our fixtures";
 
@@ -21,10 +21,7 @@ export function CompanyFixturesScreen({
       {(company) => (
         <Page title={TITLE} subtitle={company.name}>
           {fixtureIds.size > 0 ? (
-            <FixtureSearchList
-              fixtureIds={fixtureIds}
-              onSelect={({ id }) => navigation.navigate("FixtureDetail", { fixtureId: id })}
-            />
+            <FixtureBrowser fixtureIds={fixtureIds} />
           ) : (
             <StatusMessage
               icon="spotlight-beam"

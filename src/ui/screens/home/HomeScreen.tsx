@@ -1,50 +1,8 @@
-import { useNavigation, type RouteProp } from "@react-navigation/native";
-import { useCallback, useState, type ReactElement } from "react";
-import { Keyboard } from "react-native";
-import type { FixtureSummary } from "../../../domain/catalogue/fixture";
-import { FixtureSearchList } from "../../components/catalogue/FixtureSearchList";
-import { IllustrationGroup } from "../../components/catalogue/IllustrationGroup";
-import { StatusMessage } from "../../components/feedback/StatusMessage";
-import { SplitView } from "../../components/layout/SplitView";
-import { useIsWideLayout } from "../../hooks/useLayout";
+import type { RouteProp } from "@react-navigation/native";
+import type { ReactElement } from "react";
 import type { TabParamList } from "../../navigation/routes";
-import { FixtureDetailView } from "../fixture/FixtureDetailView";
+import { FixtureBrowser } from "./FixtureBrowser";
 
 export function HomeScreen({ route }: { readonly route: RouteProp<TabParamList, "Fixtures"> }): ReactElement {
-  const navigation = useNavigation();
-  const isWide = useIsWideLayout();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-
-  const openFixture = useCallback(
-    ({ id }: FixtureSummary) => {
-      Keyboard.dismiss();
-      if (isWide) setSelectedId(id);
-      else navigation.navigate("FixtureDetail", { fixtureId: id });
-    },
-    [isWide, navigation],
-  );
-
-  return (
-    <SplitView
-      list={
-        <FixtureSearchList
-          brandRequest={route.params}
-          selectedId={isWide ? selectedId : null}
-          onSelect={openFixture}
-          onChooseBrands={() => navigation.navigate("Downloads")}
-        />
-      }
-      detail={
-        selectedId === null ? (
-          <StatusMessage
-            picture={<IllustrationGroup bodyShapes={["par", "moving_beam", "fresnel"]} />}
-            title="Choose a fixture"
-            message="Its specifications, DMX modes and channels appear here."
-          />
-        ) : (
-          <FixtureDetailView fixtureId={selectedId} />
-        )
-      }
-    />
-  );
+  return <FixtureBrowser brandRequest={route.params} />;
 }

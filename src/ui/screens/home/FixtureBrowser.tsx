@@ -1,0 +1,52 @@
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useState, type ComponentProps, type ReactElement } from "react";
+import { Keyboard } from "react-native";
+import type { FixtureSummary } from "../../../domain/catalogue/fixture";
+import { FixtureSearchList } from "../../components/catalogue/FixtureSearchList";
+import { IllustrationGroup } from "../../components/catalogue/IllustrationGroup";
+import { StatusMessage } from "../../components/feedback/StatusMessage";
+import { SplitView } from "../../components/layout/SplitView";
+import { useIsWideLayout } from "../../hooks/useLayout";
+import { FixtureDetailView } from "../fixture/FixtureDetailView";
+
+type FixtureBrowserProps = Pick<ComponentProps<typeof FixtureSearchList>, "brandRequest" | "fixtureIds">;
+
+/** The fixture search with, in the wide layout, the chosen fixture beside it. */
+export function FixtureBrowser(props: FixtureBrowserProps): ReactElement {
+  const navigation = useNavigation();
+  const isWide = useIsWideLayout();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+
+  const openFixture = useCallback(
+    ({ id }: FixtureSummary) => {
+      Keyboard.dismiss();
+      if (isWide) setSelectedId(id);
+      else navigation.navigate("FixtureDetail", { fixtureId: id });
+    },
+    [isWide, navigation],
+  );
+
+  return (
+    <SplitView
+      list={
+        <FixtureSearchList
+          {...props}
+          selectedId={isWide ? selectedId : null}
+          onSelect={openFixture}
+          onChooseBrands={() => navigation.navigate("Downloads")}
+        />
+      }
+      detail={
+        selectedId === null ? (
+          <StatusMessage
+            picture={<IllustrationGroup bodyShapes={["par", "moving_beam", "fresnel"]} />}
+            title="Choose a fixture"
+            message="Its specifications, DMX modes and channels appear here."
+          />
+        ) : (
+          <FixtureDetailView fixtureId={selectedId} />
+        )
+      }
+    />
+  );
+}
