@@ -15,6 +15,8 @@ export const browserSharing: FileSharing = {
     link.download = `${fileExport.baseName}.${fileExport.format}`;
     link.click();
   },
+  // A download belongs to the browser; the preview keeps no copy.
+  removeCopies: async () => undefined,
 };
 
 export const browserFilePicker: FilePicker = {

@@ -28,6 +28,7 @@ export async function startMetro(lanHost: string, phoneApiUrl: string): Promise<
     preferLocal: true,
     env: {
       ...EXPO_ENVIRONMENT,
+      APP_VARIANT: "development",
       EXPO_UNSTABLE_HEADLESS: "1",
       EXPO_PUBLIC_API_URL: phoneApiUrl,
       REACT_NATIVE_PACKAGER_HOSTNAME: lanHost,

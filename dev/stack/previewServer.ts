@@ -26,7 +26,9 @@ interface PreviewOptions {
 export async function buildPreviewBundle(): Promise<void> {
   const bundlePath = path.join(BUNDLE_DIRECTORY, "dev/index.bundle");
   await mkdir(path.dirname(bundlePath), { recursive: true });
-  await execa({ cwd: PROJECT_DIRECTORY, preferLocal: true, env: EXPO_ENVIRONMENT })`expo export:embed
+  // app.config.ts demands an https address of every release bundle. The preview itself calls /api.
+  const env = { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: "https://preview.invalid" };
+  await execa({ cwd: PROJECT_DIRECTORY, preferLocal: true, env })`expo export:embed
     --platform web --dev false --minify false --entry-file dev/index.tsx
     --bundle-output ${bundlePath} --assets-dest ${BUNDLE_DIRECTORY}`;
 }

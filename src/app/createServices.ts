@@ -46,6 +46,7 @@ export async function createServices(device: DeviceAdapters): Promise<Services> 
   const clock = new ServerClock(device, api, documents);
   const writeQueue = new WriteQueue({ documents, createId: device.createId, clock, sync, session });
   session.registerAccountData(writeQueue);
+  session.registerAccountData({ getUnsentCount: () => 0, erase: () => device.sharing.removeCopies() });
   const supportTickets = registerSupportTickets(writeQueue, api);
   const companyServices = createCompanyServices({ device, documents, api, sync, session, writeQueue });
   const { catalogue, downloads, media } = await createCatalogueServices(device, documents, api, sync);

@@ -61,6 +61,8 @@ export type FileExport = TextExport | PdfExport;
 export interface FileSharing {
   /** Writes the file and opens the share sheet. */
   shareFile(fileExport: FileExport): Promise<void>;
+  /** Deletes the app's own copies of the files that were shared or picked. */
+  removeCopies(): Promise<void>;
 }
 
 export interface PickedFile {

@@ -94,7 +94,8 @@ export class ApiClient {
     const response = await this.device.fetch(request);
     const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
     if (!serverTime) throw new Error(`Response to ${request.url} has no ${SERVER_TIME_HEADER} header`);
-    this.clockOffsetMs.setSnapshot(serverTime - this.device.getTime());
+    // A response with an ETag can come from the device's HTTP cache, with the time of an earlier request.
+    if (!response.headers.has("ETag")) this.clockOffsetMs.setSnapshot(serverTime - this.device.getTime());
     return response;
   }
 }

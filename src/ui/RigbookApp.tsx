@@ -21,6 +21,19 @@ interface RigbookAppProps {
   readonly onLaunched?: () => void;
 }
 
+const servicesByDevice = new WeakMap<DeviceAdapters, Promise<Services>>();
+
+/**
+ * Android mounts the app again in the same JavaScript runtime when it recreates the activity, as after a change
+ * of font size. A second set of services would overwrite what the first one stores.
+ */
+function getServices(device: DeviceAdapters): Promise<Services> {
+  const services = servicesByDevice.get(device) ?? createServices(device);
+  servicesByDevice.set(device, services);
+  services.catch(() => servicesByDevice.delete(device));
+  return services;
+}
+
 export function RigbookApp({ device, onLaunched }: RigbookAppProps): ReactElement {
   const [launch, setLaunch] = useState<Launch>({ status: "loading" });
   const isLoading = launch.status === "loading";
@@ -28,7 +41,7 @@ export function RigbookApp({ device, onLaunched }: RigbookAppProps): ReactElemen
   useEffect(() => {
     if (!isLoading) return;
     // The system font takes over when a bundled font fails to load.
-    Promise.all([createServices(device), loadFonts(FONT_ASSETS).catch(() => undefined)])
+    Promise.all([getServices(device), loadFonts(FONT_ASSETS).catch(() => undefined)])
       .then(([services]) => setLaunch({ status: "ready", services }))
       .catch(() => setLaunch({ status: "failed" }))
       .finally(onLaunched);

@@ -43,7 +43,10 @@ export class FakeDevice implements DeviceAdapters {
     setSecret: async (key: string, value: string) => void this.secretsByKey.set(key, value),
     removeSecret: async (key: string) => void this.secretsByKey.delete(key),
   };
-  readonly sharing = { shareFile: async (fileExport: FileExport) => void this.sharedFiles.push(fileExport) };
+  readonly sharing = {
+    shareFile: async (fileExport: FileExport) => void this.sharedFiles.push(fileExport),
+    removeCopies: async () => void this.sharedFiles.splice(0),
+  };
   readonly filePicker = { pickFile: async () => this.fileToPick };
   readonly haptics = { play: (effect: string) => void this.hapticEffects.push(effect) };
   readonly wakeLock = {

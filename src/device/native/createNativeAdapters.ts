@@ -3,7 +3,7 @@ import { Linking } from "react-native";
 import type { DeviceAdapters } from "../adapters";
 import { createNativeEvents } from "./nativeEvents";
 import { nativeFilePicker, nativeSharing } from "./nativeFileExchange";
-import { createNativeFiles } from "./nativeFiles";
+import { nativeFiles } from "./nativeFiles";
 import { nativeHaptics, nativeWakeLock } from "./nativeHardware";
 import { NativePdfViewer } from "./NativePdfViewer";
 import { nativeSecrets, nativeValues } from "./nativeStorage";
@@ -17,7 +17,7 @@ export function createNativeAdapters(apiBaseUrl: string): DeviceAdapters {
     openUrl: (url) => Linking.openURL(url),
     values: nativeValues,
     secrets: nativeSecrets,
-    files: createNativeFiles(),
+    files: nativeFiles,
     sharing: nativeSharing,
     filePicker: nativeFilePicker,
     haptics: nativeHaptics,

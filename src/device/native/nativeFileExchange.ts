@@ -14,21 +14,32 @@ const FILE_TYPES = {
 const A4_POINTS = { shortSide: 595, longSide: 842 };
 /** iOS takes margins from this option; Android takes them from the page's `@page` rule. */
 const MARGIN_POINTS = { top: 40, right: 34, bottom: 40, left: 34 };
+/** Without it, Android scales the printed text by the device's font size setting. */
+const TEXT_ZOOM_PERCENT = 100;
+
+/** Another app may read a file long after the share sheet has closed, so sharing does not delete it. */
+const exportDirectory = new Directory(Paths.cache, "exports");
+/** Where expo-document-picker puts its copies on both platforms. */
+const pickedFileDirectory = new Directory(Paths.cache, "DocumentPicker");
 
 async function printPdf({ html, isLandscape }: PdfExport, destination: File): Promise<void> {
   const { shortSide, longSide } = A4_POINTS;
   const pageSize = isLandscape
     ? { width: longSide, height: shortSide }
     : { width: shortSide, height: longSide };
-  const { uri } = await printToFileAsync({ html, ...pageSize, margins: MARGIN_POINTS });
+  const { uri } = await printToFileAsync({
+    html,
+    ...pageSize,
+    margins: MARGIN_POINTS,
+    textZoom: TEXT_ZOOM_PERCENT,
+  });
   await new File(uri).move(destination, { overwrite: true });
 }
 
 export const nativeSharing: FileSharing = {
   async shareFile(fileExport) {
-    const directory = new Directory(Paths.cache, "exports");
-    directory.create({ idempotent: true });
-    const file = new File(directory, `${fileExport.baseName}.${fileExport.format}`);
+    exportDirectory.create({ idempotent: true });
+    const file = new File(exportDirectory, `${fileExport.baseName}.${fileExport.format}`);
     if (fileExport.format === "pdf") {
       await printPdf(fileExport, file);
     } else {
@@ -42,6 +53,12 @@ export const nativeSharing: FileSharing = {
       dialogTitle: fileExport.baseName,
       anchor,
     });
+  },
+
+  async removeCopies() {
+    for (const directory of [exportDirectory, pickedFileDirectory]) {
+      if (directory.exists) directory.delete();
+    }
   },
 };
 

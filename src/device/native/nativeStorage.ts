@@ -4,9 +4,12 @@ import type { SecretStorage, ValueStorage } from "../adapters";
 
 export const nativeValues: ValueStorage = {
   getKeys: () => AsyncStorage.getAllKeys(),
-  getValues: async (keys) =>
-    keys.length === 0 ? [] : (await AsyncStorage.multiGet(keys)).map(([, value]) => value),
-  setValues: (entries) => AsyncStorage.multiSet(entries),
+  // The native modules answer in any order, and multiGet restores the order of `keys`.
+  getValues: async (keys) => (await AsyncStorage.multiGet(keys)).map(([, value]) => value ?? null),
+  async setValues(entries) {
+    // multiSet throws on an empty array.
+    if (entries.length > 0) await AsyncStorage.multiSet(entries);
+  },
   removeValues: (keys) => AsyncStorage.multiRemove(keys),
 };
 
