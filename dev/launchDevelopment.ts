@@ -2,6 +2,7 @@ import getPort from "get-port";
 import { existsSync } from "node:fs";
 import path from "node:path";
 import { attachSampleMedia } from "./demo/attachSampleMedia";
+import { createDemoCompany, DEMO_EMAILS } from "./demo/createDemoCompany";
 import { prepareDatabase, runServerScript, startApiServer, type RunningService } from "./stack/apiServer";
 import { createDatabaseIfMissing, DEFAULT_DATABASE_URL, getDatabaseUrl } from "./stack/database";
 import { startInbox } from "./stack/inbox";
@@ -44,6 +45,7 @@ async function launchDevelopment(): Promise<void> {
 
   const apiPort = process.env.PORT ?? String(await getPort({ port: 3000 }));
   const api = await trackService(startApiServer({ ...environment, HOST: "0.0.0.0", PORT: apiPort }));
+  await createDemoCompany({ apiUrl: api.url, inboxUrl: inbox.url });
   const lanHost = getLanHost();
   const getLanUrl = (url: string): string => `http://${lanHost}:${new URL(url).port}`;
   const [metro] = await Promise.all([
@@ -61,6 +63,7 @@ Rigbook is running. Press Ctrl+C to stop.
   Phone    ${getLanUrl(metro.url)} (open it in a development build)
   Server   ${getLanUrl(api.url)}
   Inbox    ${inbox.url} (sign-in codes and invitations)
+  Sign in  ${DEMO_EMAILS.owner} or ${DEMO_EMAILS.member} (the demo company's owner and member)
 `);
 }
 

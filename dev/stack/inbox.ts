@@ -16,3 +16,15 @@ export async function startInbox(preferredPorts: { smtp?: number; web?: number }
   await inbox.start();
   return { url: `http://${HOST}:${web}`, smtpUrl: `smtp://${HOST}:${smtp}`, stop: () => inbox.stop() };
 }
+
+export interface InboxMessage {
+  readonly id: string;
+  readonly to: readonly { readonly address: string }[];
+  readonly subject: string;
+  readonly text: string;
+}
+
+export async function listInboxMessages(inboxUrl: string, email: string): Promise<InboxMessage[]> {
+  const messages = (await (await fetch(`${inboxUrl}/api/email`)).json()) as InboxMessage[];
+  return messages.filter(({ to }) => to.some(({ address }) => address === email));
+}

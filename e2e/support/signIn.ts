@@ -1,35 +1,18 @@
 import { expect, type Page } from "@playwright/test";
 import { randomUUID } from "node:crypto";
+import { receiveCode } from "../../dev/demo/signInThroughApi";
+import { listInboxMessages } from "../../dev/stack/inbox";
 import type { TemporaryStack } from "../../dev/stack/temporaryStack";
 
-interface InboxMessage {
-  readonly id: string;
-  readonly to: readonly { readonly address: string }[];
-  readonly subject: string;
-  readonly text: string;
-}
+export { receiveCode };
 
 /** Tests share a database, so each one uses addresses of its own. */
 export function createEmailAddress(role = "user") {
   return `${role}-${randomUUID().slice(0, 8)}@example.com`;
 }
 
-export async function listMessages(stack: TemporaryStack, email: string) {
-  const messages = (await (await fetch(`${stack.inboxUrl}/api/email`)).json()) as InboxMessage[];
-  return messages.filter(({ to }) => to.some(({ address }) => address === email));
-}
-
-/** Runs `requestCode` and resolves to the code that it causes to be mailed. */
-export async function receiveCode(stack: TemporaryStack, email: string, requestCode: () => Promise<unknown>) {
-  const earlierIds = new Set((await listMessages(stack, email)).map(({ id }) => id));
-  const findCode = async () =>
-    (await listMessages(stack, email))
-      .filter(({ id }) => !earlierIds.has(id))
-      .map(({ subject }) => /^(\d{6}) is your/.exec(subject)?.[1])
-      .find(Boolean);
-  await requestCode();
-  await expect.poll(findCode).toBeDefined();
-  return (await findCode())!;
+export function listMessages(stack: TemporaryStack, email: string) {
+  return listInboxMessages(stack.inboxUrl, email);
 }
 
 /** Submits the address on the open Sign-in screen and resolves to the mailed code. */

@@ -2,6 +2,7 @@ import type { DeviceAdapters } from "../../device/adapters";
 import type { SessionService } from "../account/SessionService";
 import { InventoryEditService } from "../inventory/InventoryEditService";
 import { InventoryService } from "../inventory/InventoryService";
+import { StockImportService } from "../inventory/StockImportService";
 import type { SyncService } from "../sync/SyncService";
 import { type CompanyDependencies, CompanyService } from "./CompanyService";
 import { InviteService } from "./InviteService";
@@ -13,10 +14,11 @@ export interface CompanyServices {
   readonly invites: InviteService;
   readonly inventory: InventoryService;
   readonly inventoryEdits: InventoryEditService;
+  readonly stockImport: StockImportService;
 }
 
 interface Dependencies extends CompanyDependencies {
-  readonly device: Pick<DeviceAdapters, "createId">;
+  readonly device: Pick<DeviceAdapters, "createId" | "filePicker">;
   readonly session: SessionService;
   readonly sync: SyncService;
 }
@@ -46,5 +48,6 @@ export function createCompanyServices(dependencies: Dependencies): CompanyServic
     invites: new InviteService(api, companies, writeQueue),
     inventory,
     inventoryEdits: new InventoryEditService(inventory, device.createId),
+    stockImport: new StockImportService({ filePicker: device.filePicker, companies, inventory, writeQueue }),
   };
 }

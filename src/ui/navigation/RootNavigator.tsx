@@ -30,6 +30,8 @@ import { PlanRowScreen } from "../screens/planner/PlanRowScreen";
 import { PlanTotalsScreen } from "../screens/planner/PlanTotalsScreen";
 import { PlanUnitsScreen } from "../screens/planner/PlanUnitsScreen";
 import { PlanUniversesScreen } from "../screens/planner/universes/PlanUniversesScreen";
+import { InventoryHistoryScreen } from "../screens/inventoryHistory/InventoryHistoryScreen";
+import { StockImportScreen } from "../screens/stockImport/StockImportScreen";
 import { MainTabs } from "./MainTabs";
 import type { StackParamList } from "./routes";
 
@@ -90,6 +92,8 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="PlanShortage" component={PlanShortageScreen} />
 
       {/* Stock import and history */}
+      <Stack.Screen name="StockImport" component={StockImportScreen} />
+      <Stack.Screen name="InventoryHistory" component={InventoryHistoryScreen} />
     </Stack.Navigator>
   );
 }
