@@ -1,5 +1,5 @@
 import AwesomeButton from "@rcaferati/react-native-awesome-button";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import {
   ActivityIndicator,
   StyleSheet,
@@ -32,11 +32,17 @@ interface RaisedButtonProps {
 export function RaisedButton(props: RaisedButtonProps): ReactElement {
   const { label, onPress, variant = "primary", icon, isIconOnly, isDisabled, isBusy, height, style } = props;
   const { fontScale } = useWindowDimensions();
+  // The library's `stretch` leaves the face with no width, so it applies only until the width is measured.
+  const [width, setWidth] = useState<number | null>(null);
   const { fill, edge, label: tone } = buttonColours[variant];
   return (
-    <View style={[style, isDisabled && styles.disabled]}>
+    <View
+      style={[style, isDisabled && styles.disabled]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       <AwesomeButton
-        stretch
+        stretch={width === null}
+        width={width}
         accessibilityLabel={label}
         disabled={isDisabled || isBusy}
         onPress={() => onPress()}
