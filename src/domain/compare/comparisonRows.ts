@@ -129,7 +129,7 @@ export function compareChannels(modes: readonly DmxMode[]): ComparisonSection {
     const hasOtherFunction = hasVariety(channels.map((channel) => channel && getFunctionKey(channel)));
     const hasOtherValues = hasVariety(channels.map((channel) => channel && getValueRangesKey(channel)));
     return {
-      label: String(index + 1),
+      label: `Channel ${index + 1}`,
       values: channels.map((channel) => channel?.function ?? NONE),
       isFigure: false,
       difference: hasOtherFunction ? "content" : hasOtherValues ? "values" : null,
@@ -137,7 +137,7 @@ export function compareChannels(modes: readonly DmxMode[]): ComparisonSection {
   });
   return {
     title: "Channel by channel",
-    note: "≠ another function. ≈ the same function, with other listed values.",
+    note: null,
     rows,
   };
 }

@@ -13,7 +13,7 @@ export function describeAddressTooHigh(address: number, layout: DipLayout): stri
   if (layout.switchCount === 10) return `The maximum on ten switches is ${maxAddress}.`;
   const fitsTenSwitches = address <= getMaxAddress({ ...layout, switchCount: 10 });
   const limit = `The maximum on nine switches is ${maxAddress}.`;
-  return fitsTenSwitches ? `${limit} ${address} needs ten switches.` : limit;
+  return fitsTenSwitches ? `${address} needs ten switches. ${limit}` : limit;
 }
 
 /** Validates the text of the address field against `layout`. */

@@ -6,21 +6,21 @@ import { FixtureThumbnail } from "../../components/catalogue/FixtureThumbnail";
 import { Icon } from "../../components/Icon";
 import { useIsTablet } from "../../hooks/useLayout";
 import { colours, radii, sizes, spacing } from "../../theme/theme";
-import { tableStyles } from "./tableLayout";
+import { tableStyles, useIsCrowded, useLabelWidth } from "./tableLayout";
 
 /** In a shorter window the pictures would leave too little room for the rows. */
 const MIN_HEIGHT_FOR_PICTURES = 600;
 
 interface CompareHeaderProps {
   readonly fixtures: readonly FixtureDetail[];
-  readonly labelWidth: number;
   readonly onPress: (fixture: FixtureDetail, isFirstColumn: boolean) => void;
 }
 
-export function CompareHeader({ fixtures, labelWidth, onPress }: CompareHeaderProps): ReactElement {
+export function CompareHeader({ fixtures, onPress }: CompareHeaderProps): ReactElement {
   const isTablet = useIsTablet();
   const hasPictures = useWindowDimensions().height >= MIN_HEIGHT_FOR_PICTURES;
-  const isCrowded = !isTablet && fixtures.length > 2;
+  const isCrowded = useIsCrowded(fixtures.length);
+  const labelWidth = useLabelWidth();
   return (
     <View style={[tableStyles.columns, styles.header]}>
       <View style={{ width: labelWidth }} />
@@ -38,15 +38,15 @@ export function CompareHeader({ fixtures, labelWidth, onPress }: CompareHeaderPr
               <Icon name="dots-vertical" size="sm" tone="textSecondary" />
             </View>
           )}
+          <AppText variant="caption" tone="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {fixture.brandName}
+          </AppText>
           <AppText
             variant={isCrowded ? "captionStrong" : "strong"}
             numberOfLines={3}
             maxFontSizeMultiplier={1.3}
           >
             {fixture.name}
-          </AppText>
-          <AppText variant="caption" tone="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-            {fixture.brandName}
           </AppText>
         </Pressable>
       ))}

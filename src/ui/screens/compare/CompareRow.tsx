@@ -2,18 +2,14 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { type ComparisonRow, DIFFERENCE_LABELS, isAbsentValue } from "../../../domain/compare/comparisonRows";
 import { AppText } from "../../components/AppText";
+import { Badge } from "../../components/Badge";
 import { Icon } from "../../components/Icon";
 import { colours, fontSizes, spacing } from "../../theme/theme";
-import { tableStyles } from "./tableLayout";
-
-const DIFFERENCE_ICONS = { content: "not-equal-variant", values: "approximately-equal" } as const;
+import { tableStyles, useIsCrowded, useLabelWidth } from "./tableLayout";
 
 interface CompareRowProps {
   readonly row: ComparisonRow;
   readonly fixtureNames: readonly string[];
-  readonly labelWidth: number;
-  /** Uses the smaller text size, for three or four columns on a phone. */
-  readonly isCrowded: boolean;
 }
 
 function describeRow({ label, values, difference }: ComparisonRow, fixtureNames: readonly string[]): string {
@@ -21,8 +17,9 @@ function describeRow({ label, values, difference }: ComparisonRow, fixtureNames:
   return `${heading}: ${values.map((value, index) => `${fixtureNames[index]} ${value}`).join("; ")}`;
 }
 
-export const CompareRow = memo(function CompareRow(props: CompareRowProps): ReactElement {
-  const { row, fixtureNames, labelWidth, isCrowded } = props;
+export const CompareRow = memo(function CompareRow({ row, fixtureNames }: CompareRowProps): ReactElement {
+  const labelWidth = useLabelWidth();
+  const isCrowded = useIsCrowded(fixtureNames.length);
   const isLabelAbove = labelWidth === 0;
   const tone = row.difference === null ? "textSecondary" : "accent";
   const label = (
@@ -30,7 +27,8 @@ export const CompareRow = memo(function CompareRow(props: CompareRowProps): Reac
       <AppText variant="captionStrong" tone={tone} maxFontSizeMultiplier={1.3} style={styles.labelText}>
         {row.label}
       </AppText>
-      {row.difference !== null && <Icon name={DIFFERENCE_ICONS[row.difference]} size="sm" tone={tone} />}
+      {row.difference === "content" && <Icon name="not-equal-variant" size="sm" tone={tone} />}
+      {row.difference === "values" && <Badge label={DIFFERENCE_LABELS.values} tone={tone} />}
     </View>
   );
   return (

@@ -17,7 +17,7 @@ import { layoutStyles } from "../../components/layout/ScrollContent";
 import { useObservable } from "../../hooks/useObservable";
 import { useServices } from "../../hooks/useServices";
 import { useUnitSystem } from "../../hooks/useUnitSystem";
-import { spacing } from "../../theme/theme";
+import { colours, spacing } from "../../theme/theme";
 import { CompareTable } from "./CompareTable";
 import { UnavailableNotices } from "./UnavailableNotices";
 import { type CompareActions, useCompareActions } from "./useCompareActions";
@@ -78,7 +78,9 @@ export function CompareScreen(): ReactElement {
         </View>
       }
     >
-      <CompareTable comparison={comparison} actions={actions} notices={notices} />
+      <View style={styles.table}>
+        <CompareTable comparison={comparison} actions={actions} notices={notices} />
+      </View>
     </Page>
   );
 }
@@ -106,6 +108,7 @@ function TooFewFixtures({ fixture, actions }: TooFewFixturesProps): ReactElement
 }
 
 const styles = StyleSheet.create({
+  table: { flex: 1, borderBottomWidth: 1, borderBottomColor: colours.inputBorder },
   grow: { flexGrow: 1 },
   // The row has its own padding, so it cancels the bar's.
   toggle: { flex: 1, marginTop: -spacing.md, marginBottom: -spacing.sm, marginHorizontal: -spacing.sm },

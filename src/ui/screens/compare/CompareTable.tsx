@@ -6,18 +6,18 @@ import type { ComparisonRow, ComparisonSection } from "../../../domain/compare/c
 import { AppText } from "../../components/AppText";
 import { ChoiceChips } from "../../components/controls/ChoiceChips";
 import { SectionHeading } from "../../components/layout/SectionHeading";
-import { useIsTablet } from "../../hooks/useLayout";
 import { spacing } from "../../theme/theme";
 import { CompareHeader } from "./CompareHeader";
 import { CompareRow } from "./CompareRow";
 import { SwapVerdicts } from "./SwapVerdicts";
-import { type CompareView, getLabelWidth } from "./tableLayout";
 import type { CompareActions } from "./useCompareActions";
 
 const VIEW_OPTIONS = [
   { value: "overview", label: "Specifications" },
   { value: "channels", label: "Channels" },
 ] as const;
+
+type CompareView = (typeof VIEW_OPTIONS)[number]["value"];
 
 interface CompareTableProps {
   readonly comparison: Comparison;
@@ -28,17 +28,12 @@ interface CompareTableProps {
 
 export function CompareTable({ comparison, actions, notices }: CompareTableProps): ReactElement {
   const [view, setView] = useState<CompareView>("overview");
-  const isTablet = useIsTablet();
-  const labelWidth = getLabelWidth(view, isTablet);
   const fixtureNames = useMemo(() => comparison.columns.map(({ fixture }) => fixture.name), [comparison]);
   const sections = view === "overview" ? comparison.overviewSections : comparison.channelSections;
 
   function renderItem(item: ComparisonSection | ComparisonRow): ReactElement {
     if ("values" in item) {
-      const isCrowded = !isTablet && fixtureNames.length > 2;
-      return (
-        <CompareRow row={item} fixtureNames={fixtureNames} labelWidth={labelWidth} isCrowded={isCrowded} />
-      );
+      return <CompareRow row={item} fixtureNames={fixtureNames} />;
     }
     return (
       <View style={styles.section}>
@@ -56,7 +51,6 @@ export function CompareTable({ comparison, actions, notices }: CompareTableProps
     <>
       <CompareHeader
         fixtures={comparison.columns.map(({ fixture }) => fixture)}
-        labelWidth={labelWidth}
         onPress={actions.openColumnMenu}
       />
       <FlashList
@@ -76,11 +70,7 @@ export function CompareTable({ comparison, actions, notices }: CompareTableProps
               style={styles.chips}
             />
             {view === "channels" && (
-              <SwapVerdicts
-                comparison={comparison}
-                labelWidth={labelWidth}
-                onChooseMode={actions.chooseMode}
-              />
+              <SwapVerdicts comparison={comparison} onChooseMode={actions.chooseMode} />
             )}
           </>
         }

@@ -11,7 +11,7 @@ import { Icon, type IconName } from "../../components/Icon";
 import { Card } from "../../components/layout/Card";
 import { SectionHeading } from "../../components/layout/SectionHeading";
 import { colours, radii, sizes, spacing, type Tone } from "../../theme/theme";
-import { tableStyles } from "./tableLayout";
+import { tableStyles, useLabelWidth } from "./tableLayout";
 
 const OUTCOME_STYLES: Readonly<Record<SwapOutcome, { readonly icon: IconName; readonly tone: Tone }>> = {
   direct: { icon: "check-circle", tone: "success" },
@@ -22,12 +22,12 @@ const OUTCOME_STYLES: Readonly<Record<SwapOutcome, { readonly icon: IconName; re
 
 interface SwapVerdictsProps {
   readonly comparison: Comparison;
-  readonly labelWidth: number;
   readonly onChooseMode: (column: ComparisonColumn) => void;
 }
 
 /** The chosen mode of each fixture, and whether each can replace the first. */
-export function SwapVerdicts({ comparison, labelWidth, onChooseMode }: SwapVerdictsProps): ReactElement {
+export function SwapVerdicts({ comparison, onChooseMode }: SwapVerdictsProps): ReactElement {
+  const labelWidth = useLabelWidth();
   return (
     <>
       <View style={tableStyles.columns}>

@@ -1,15 +1,17 @@
 import { StyleSheet } from "react-native";
+import { useIsTablet } from "../../hooks/useLayout";
 import { spacing } from "../../theme/theme";
 
-export type CompareView = "overview" | "channels";
+const TABLET_LABEL_WIDTH = 160;
 
-const TABLET_LABEL_WIDTH = 150;
-const CHANNEL_LABEL_WIDTH = 36;
+/** Returns the width of the label column. It is 0 on a phone, where each label sits above its values. */
+export function useLabelWidth(): number {
+  return useIsTablet() ? TABLET_LABEL_WIDTH : 0;
+}
 
-/** Returns the width of the label column; 0 puts each label above its values, which leaves a phone's width to them. */
-export function getLabelWidth(view: CompareView, isTablet: boolean): number {
-  if (isTablet) return TABLET_LABEL_WIDTH;
-  return view === "channels" ? CHANNEL_LABEL_WIDTH : 0;
+/** Whether `columnCount` columns need the smaller text size. */
+export function useIsCrowded(columnCount: number): boolean {
+  return !useIsTablet() && columnCount > 2;
 }
 
 /** Shared by the header and the rows, so that their columns align. */

@@ -91,7 +91,6 @@ export function DipCalculator({ initialAddress, unitLabel, footprint }: DipCalcu
         canStep={(direction) => stepAddress(address, direction * stepSize, layout) !== null}
         onStep={stepEntry}
       />
-      {note !== null && <Notice kind="warning" message={note} />}
       <DipLayoutWarning />
       <DipBank onSwitches={onSwitches} layout={layout} onToggle={toggleSwitch} isInactive={isRejected} />
       {isRejected ? (
@@ -101,6 +100,7 @@ export function DipCalculator({ initialAddress, unitLabel, footprint }: DipCalcu
       ) : (
         <DipSummary onSwitches={onSwitches} layout={layout} />
       )}
+      {note !== null && <Notice kind="warning" message={note} />}
       <SwitchCountChips />
       <SummaryRow label="Step by" value={String(stepSize)} onPress={editStepSize} />
       <DipLayoutRow />
