@@ -8,13 +8,11 @@ import {
   getFixtureRow,
   openDownloads,
   openFixture,
+  pickFixture,
   searchFixtures,
 } from "../support/catalogue";
+import { getButton } from "../support/planner";
 import { expect, test } from "../support/test";
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true });
-}
 
 async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
   await expect(page.getByText(text).last()).toBeVisible();
@@ -75,7 +73,7 @@ test("searching the whole catalogue", async ({ page }) => {
   await captureWhenVisible(page, "Everything is downloaded", "downloads-complete");
   await goBack(page);
   await openFixture(page, "MAC Aura", "mac");
-  await captureScreen(page, "home-fixture-opened");
+  await captureWhenVisible(page, "DMX modes", "home-fixture-opened");
 });
 
 test("downloading brands", async ({ page }) => {
@@ -83,7 +81,7 @@ test("downloading brands", async ({ page }) => {
   await downloadBrand(page, "ADJ");
   await page.route("**/catalogue/brands/*", () => undefined);
   await openTab(page, "Brands");
-  await getButton(page, "Download Acme").click();
+  await getButton(page, "Download ADB").click();
   await captureWhenVisible(page, "Downloading…", "brands-downloading");
   await page.getByRole("searchbox", { name: "Find a brand" }).fill("zzzz");
   await captureWhenVisible(page, "No brands match", "brands-no-matches");
@@ -97,4 +95,18 @@ test("downloading brands", async ({ page }) => {
   await captureWhenVisible(page, "Finished brands are kept", "downloads-failed");
   await getButton(page, "Remove all downloads").click();
   await captureScreen(page, "downloads-remove");
+});
+
+test("the fixture picker", async ({ page }) => {
+  await launchApp(page);
+  await downloadBrand(page, "Martin");
+  await goOffline(page);
+  await openTab(page, "Live");
+  await getButton(page, /fixture/i)
+    .first()
+    .click();
+  await pickFixture(page, "Sharpy");
+  await captureWhenVisible(page, "Sharpy is online only", "picker-online-only");
+  await pickFixture(page, "MAC Aura");
+  await captureWhenVisible(page, "Choose a mode for", "picker-mode");
 });

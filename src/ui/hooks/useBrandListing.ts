@@ -10,6 +10,10 @@ export interface BrandListingLoad {
   readonly retry: () => void;
 }
 
+export function useHasStoredBrands(): boolean {
+  return useObservable(useServices().catalogue.state, ({ storedBrands }) => storedBrands.size > 0);
+}
+
 /** Returns the brands that the device knows of, A–Z, without a request. */
 export function useKnownBrands(): readonly Brand[] | null {
   const { catalogue, downloads } = useServices();

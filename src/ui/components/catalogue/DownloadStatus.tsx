@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { DownloadFailure } from "../../../app/catalogue/DownloadService";
+import { useHasStoredBrands } from "../../hooks/useBrandListing";
 import { useObservable } from "../../hooks/useObservable";
 import { useServices } from "../../hooks/useServices";
 import { colours, spacing } from "../../theme/theme";
@@ -17,22 +18,16 @@ const FAILURE_MESSAGES: Readonly<Record<DownloadFailure, string>> = {
   interrupted: "Rigbook was closed before the download finished.",
 };
 
-/** Returns the running download's progress as a whole percentage, or null when none is running. */
-export function useDownloadPercentage(): number | null {
-  const { downloads } = useServices();
-  return useObservable(downloads.state, (state) =>
-    state.status === "downloading" ? Math.floor(state.progress * 100) : null,
-  );
-}
-
 /** The running or failed download. It goes at the bottom of a screen, so that it moves no control. */
 export function DownloadStatus(): ReactElement | null {
-  const { catalogue, downloads } = useServices();
-  const percentage = useDownloadPercentage();
+  const { downloads } = useServices();
+  const percentage = useObservable(downloads.state, (state) =>
+    state.status === "downloading" ? Math.floor(state.progress * 100) : null,
+  );
   const failure = useObservable(downloads.state, (state) =>
     state.status === "failed" ? state.failure : null,
   );
-  const hasBrands = useObservable(catalogue.state, ({ storedBrands }) => storedBrands.size > 0);
+  const hasBrands = useHasStoredBrands();
   const cancelDownload = (): void => void downloads.cancelDownload();
 
   if (failure !== null) {

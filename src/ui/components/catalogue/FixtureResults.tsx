@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import type { FixtureSummary } from "../../../domain/catalogue/fixture";
 import { formatCount } from "../../../domain/format/numbers";
 import { hasFilters, type SearchFilters } from "../../../domain/search/filters";
+import { useHasStoredBrands } from "../../hooks/useBrandListing";
 import { useFixtureSearch } from "../../hooks/useFixtureSearch";
 import { useObservable } from "../../hooks/useObservable";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
@@ -36,7 +37,7 @@ export const FixtureResults = memo(function FixtureResults(props: FixtureResults
   const { text, filters, fixtureIds, selectedId, renderBadge, onSelect, onClear, onChooseBrands } = props;
   const { catalogue } = useServices();
   const hasIndex = useObservable(catalogue.state, ({ index }) => index !== null);
-  const hasBrands = useObservable(catalogue.state, ({ storedBrands }) => storedBrands.size > 0);
+  const hasBrands = useHasStoredBrands();
   const { fixtures, terms, isCorrected, onlineStatus } = useFixtureSearch(text, filters, fixtureIds);
   const refreshControl = usePullToRefresh();
   const listRef = useRef<FlashListRef<FixtureSummary>>(null);

@@ -25,7 +25,14 @@ export function Chip(props: ChipProps): ReactElement {
       style={styles.target}
     >
       {({ pressed }) => (
-        <View style={[styles.chip, isSelected && styles.selected, pressed && styles.pressed]}>
+        <View
+          style={[
+            styles.chip,
+            trailingIcon && styles.withIcon,
+            isSelected && styles.selected,
+            pressed && styles.pressed,
+          ]}
+        >
           <AppText variant="captionStrong" tone={tone} numberOfLines={1} style={styles.label}>
             {label}
           </AppText>
@@ -50,6 +57,7 @@ const styles = StyleSheet.create({
     borderColor: colours.inputBorder,
     borderRadius: radii.pill,
   },
+  withIcon: { paddingLeft: spacing.md, paddingRight: spacing.sm },
   selected: { backgroundColor: colours.accent, borderColor: colours.accent },
   pressed: { opacity: 0.7 },
   label: { flexShrink: 1 },

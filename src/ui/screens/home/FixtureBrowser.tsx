@@ -6,6 +6,7 @@ import { FixtureSearchList } from "../../components/catalogue/FixtureSearchList"
 import { IllustrationGroup } from "../../components/catalogue/IllustrationGroup";
 import { StatusMessage } from "../../components/feedback/StatusMessage";
 import { SplitView } from "../../components/layout/SplitView";
+import { useHasStoredBrands } from "../../hooks/useBrandListing";
 import { useIsWideLayout } from "../../hooks/useLayout";
 import { FixtureDetailView } from "../fixture/FixtureDetailView";
 
@@ -15,6 +16,7 @@ type FixtureBrowserProps = Pick<ComponentProps<typeof FixtureSearchList>, "brand
 export function FixtureBrowser(props: FixtureBrowserProps): ReactElement {
   const navigation = useNavigation();
   const isWide = useIsWideLayout();
+  const hasBrands = useHasStoredBrands();
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
   const openFixture = useCallback(
@@ -28,6 +30,7 @@ export function FixtureBrowser(props: FixtureBrowserProps): ReactElement {
 
   return (
     <SplitView
+      isDetailHidden={!hasBrands && selectedId === null}
       list={
         <FixtureSearchList
           {...props}
