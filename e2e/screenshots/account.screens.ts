@@ -1,20 +1,17 @@
 import type { Page } from "@playwright/test";
 import { goBack, goOffline, goOnline, launchApp } from "../support/app";
 import { captureScreen } from "../support/captureScreen";
+import { getButton } from "../support/planner";
 import { revokeSessions } from "../support/revokeSessions";
 import { createEmailAddress, signIn, submitEmail } from "../support/signIn";
 import { expect, test } from "../support/test";
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 async function captureWithText(page: Page, name: string, text: string | RegExp) {
   await expect(page.getByText(text).last()).toBeVisible();
   await captureScreen(page, name);
 }
 
-async function dismissToast(page: Page) {
+async function waitForToastToClose(page: Page) {
   await expect(page.getByText(/^Signed in as/)).toBeHidden();
 }
 
@@ -24,7 +21,7 @@ test("sign-in", async ({ page, stack }) => {
 
   await goOffline(page);
   await page.getByRole("textbox", { name: "E-mail address" }).fill("owner@example");
-  await pressButton(page, "Sign in");
+  await getButton(page, "Sign in").click();
   await captureWithText(page, "sign-in-offline-invalid", "Enter an e-mail address like");
   await goOnline(page);
 
@@ -44,26 +41,29 @@ test("refused token", async ({ page, stack }) => {
 
 test("settings without an account", async ({ page }) => {
   await launchApp(page);
-  await pressButton(page, "Settings");
+  await getButton(page, "Settings").click();
   await captureWithText(page, "settings-signed-out", "Not signed in");
-  await pressButton(page, /^Data credits/);
+  await getButton(page, /^Data credits/).click();
   await captureWithText(page, "settings-data-credits", "MIT licence");
   await goBack(page);
-  await pressButton(page, /^Priority support/);
+  await getButton(page, /^Priority support/).click();
   await captureWithText(page, "support-signed-out", "Sign in to contact support");
 });
 
 test("settings with an account", async ({ page, stack }) => {
   await signIn(page, stack, createEmailAddress("production.electrician"));
-  await pressButton(page, "Settings");
-  await dismissToast(page);
-  await pressButton(page, "Edit display name");
+  await getButton(page, "Settings").click();
+  await waitForToastToClose(page);
+  await getButton(page, "Edit display name").click();
   await page.getByRole("textbox", { name: "Your name" }).fill("Production Electrician");
   await captureScreen(page, "settings-display-name");
-  await pressButton(page, "Save");
+  await getButton(page, "Save").click();
   await expect(page.getByRole("textbox", { name: "Your name" })).toBeHidden();
   await captureScreen(page, "settings-signed-in");
-  await pressButton(page, "Delete account");
+  await page.route("**/api/account", (route) => route.abort());
+  await getButton(page, "Sync now").click();
+  await captureWithText(page, "settings-sync-failed", "The last sync didn't finish");
+  await getButton(page, "Delete account").click();
   await captureWithText(page, "settings-delete-account", "Delete your account?");
 });
 
@@ -75,19 +75,19 @@ test("account deletion by a sole owner", async ({ page, stack }) => {
     headers: { Authorization: `Bearer ${token}` },
     data: { name: "Example Lighting Hire" },
   });
-  await pressButton(page, "Settings");
-  await dismissToast(page);
-  await pressButton(page, "Delete account");
+  await getButton(page, "Settings").click();
+  await waitForToastToClose(page);
+  await getButton(page, "Delete account").click();
   await page.getByRole("dialog").getByRole("button", { name: "Delete account" }).click();
   await captureWithText(page, "settings-sole-owner", "Hand over your company first");
 });
 
 test("support without a connection", async ({ page, stack }) => {
   await signIn(page, stack, createEmailAddress("member"));
-  await pressButton(page, "Settings");
-  await pressButton(page, /^Priority support/);
-  await dismissToast(page);
-  await pressButton(page, "Send");
+  await getButton(page, "Settings").click();
+  await getButton(page, /^Priority support/).click();
+  await waitForToastToClose(page);
+  await getButton(page, "Send").click();
   await captureWithText(page, "support-invalid", "Enter a subject.");
 
   await goOffline(page);
@@ -95,12 +95,12 @@ test("support without a connection", async ({ page, stack }) => {
   await page
     .getByRole("textbox", { name: "Message" })
     .fill("Please add the user manual for the Martin MAC Aura.");
-  await pressButton(page, "Send");
+  await getButton(page, "Send").click();
   await captureWithText(page, "settings-pending", "1 change");
   await expect(page.getByText(/^Saved\./)).toBeHidden();
-  await pressButton(page, /^Priority support/);
+  await getButton(page, /^Priority support/).click();
   await captureWithText(page, "support-queued", "You're offline. Your request");
   await goBack(page);
-  await pressButton(page, /^Sign out/);
+  await getButton(page, /^Sign out/).click();
   await captureWithText(page, "settings-sign-out-unsent", "1 change not sent yet");
 });
