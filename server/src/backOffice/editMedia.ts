@@ -1,7 +1,6 @@
 import { readFile, stat } from "node:fs/promises";
 import { parse } from "node:path";
 import { and, eq, or } from "drizzle-orm";
-import type { Media } from "../catalogue/catalogueSchemas.js";
 import { getErrorMessage } from "../getErrorMessage.js";
 import { MAX_NAME_LENGTH } from "../importers/limits.js";
 import { assertMediaSize, type PreparedMedia, prepareMedia } from "../media/prepareMedia.js";
@@ -16,8 +15,6 @@ import { findFixture } from "./findFixture.js";
 export interface AttachOptions {
   /** Defaults to the file's name without its extension. */
   readonly title?: string;
-  /** Refuses content of the other kind. */
-  readonly kind?: Media["kind"];
 }
 
 /** Adds a photo or manual to a fixture. Attaching the same content again only updates its title. */
@@ -32,7 +29,7 @@ export async function attachMedia(
     throw new Error(`The title must have 1 to ${MAX_NAME_LENGTH} characters.`);
   }
   const fixture = await findFixture(database, reference);
-  const media = await readMediaFile(path, options.kind);
+  const media = await readMediaFile(path);
   await mediaStore.saveMedia(media);
   const attachment = createAttachment({ fixtureId: fixture.id, origin: "editor", title }, media);
   return editFixture(database, fixture, (transaction) => saveAttachments(transaction, [attachment]));
@@ -61,10 +58,10 @@ export async function detachMedia(
   });
 }
 
-async function readMediaFile(path: string, expectedKind: AttachOptions["kind"]): Promise<PreparedMedia> {
+async function readMediaFile(path: string): Promise<PreparedMedia> {
   try {
     assertMediaSize((await stat(path)).size);
-    return await prepareMedia(await readFile(path), expectedKind);
+    return await prepareMedia(await readFile(path));
   } catch (error) {
     throw new Error(`${path}: ${getErrorMessage(error)}`, { cause: error });
   }

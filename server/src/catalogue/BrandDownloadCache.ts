@@ -3,7 +3,7 @@ import { eq } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 import { Database } from "../database/Database.js";
 import { ApiError } from "../http/ApiError.js";
-import { addEtag, type GzippedJson } from "../http/gzippedJson.js";
+import { addEtag, type CachedJson } from "../http/gzippedJson.js";
 import { brandDownloads } from "./catalogueTables.js";
 import { ClockReader } from "./ClockReader.js";
 
@@ -12,7 +12,7 @@ const MAX_CACHED_BYTES = 48 * 1024 * 1024;
 /** Keeps brand downloads in memory. The key includes the clock, so any process's publication expires them. */
 @Injectable()
 export class BrandDownloadCache {
-  private readonly cache = new LRUCache<string, GzippedJson, string>({
+  private readonly cache = new LRUCache<string, CachedJson, string>({
     maxSize: MAX_CACHED_BYTES,
     sizeCalculation: (download) => download.body.length,
     ignoreFetchAbort: true,
@@ -24,12 +24,12 @@ export class BrandDownloadCache {
     private readonly clockReader: ClockReader,
   ) {}
 
-  async getDownload(brandId: string): Promise<GzippedJson> {
+  async getDownload(brandId: string): Promise<CachedJson> {
     const clock = await this.clockReader.readClock();
     return this.cache.forceFetch(`${brandId}@${clock.getTime()}`, { context: brandId });
   }
 
-  private async loadDownload(brandId: string): Promise<GzippedJson> {
+  private async loadDownload(brandId: string): Promise<CachedJson> {
     const [download] = await this.database
       .select()
       .from(brandDownloads)

@@ -3,7 +3,7 @@ import { ApiOkResponse, ApiOperation } from "@nestjs/swagger";
 import type { Response } from "express";
 import { z } from "zod";
 import { Public } from "../auth/authDecorators.js";
-import { sendGzippedJson } from "../http/gzippedJson.js";
+import { sendCachedJson, sendGzippedJson } from "../http/gzippedJson.js";
 import { BrandDownloadCache } from "./BrandDownloadCache.js";
 import {
   catalogueIndexSchema,
@@ -33,8 +33,7 @@ export class CatalogueController {
     @Query({ schema: changesQuerySchema }) query: ChangesQuery,
     @Res() response: Response,
   ): Promise<void> {
-    const json = await this.catalogueService.readChanges(query);
-    response.type("json").send(json);
+    sendGzippedJson(response, await this.catalogueService.readChanges(query));
   }
 
   @Get("index")
@@ -44,7 +43,7 @@ export class CatalogueController {
   @ApiOkResponse({ standardSchema: catalogueIndexSchema })
   async getIndex(@Res() response: Response): Promise<void> {
     const cachedIndex = await this.indexCache.getIndex();
-    await sendGzippedJson(response, cachedIndex.response);
+    sendCachedJson(response, cachedIndex.response);
   }
 
   @Get("brands/:id")
@@ -57,7 +56,7 @@ export class CatalogueController {
     @Param("id", { schema: z.uuid() }) brandId: string,
     @Res() response: Response,
   ): Promise<void> {
-    await sendGzippedJson(response, await this.brandDownloadCache.getDownload(brandId));
+    sendCachedJson(response, await this.brandDownloadCache.getDownload(brandId));
   }
 
   @Get("fixtures/:id")
@@ -70,7 +69,6 @@ export class CatalogueController {
     @Param("id", { schema: z.uuid() }) fixtureId: string,
     @Res() response: Response,
   ): Promise<void> {
-    const json = await this.catalogueService.readFixture(fixtureId);
-    response.type("json").send(json);
+    sendGzippedJson(response, await this.catalogueService.readFixture(fixtureId));
   }
 }

@@ -1,14 +1,14 @@
 import { Injectable } from "@nestjs/common";
 import { LRUCache } from "lru-cache";
 import { Database } from "../database/Database.js";
-import { addEtag, compressJson, type GzippedJson } from "../http/gzippedJson.js";
+import { addEtag, compressJson, type CachedJson } from "../http/gzippedJson.js";
 import { readSnapshot, selectIndex } from "./catalogueQueries.js";
 import type { CatalogueIndex } from "./catalogueSchemas.js";
 import { ClockReader } from "./ClockReader.js";
 
 interface CachedIndex {
   readonly index: CatalogueIndex;
-  readonly response: GzippedJson;
+  readonly response: CachedJson;
 }
 
 /** Keeps the latest index in memory, keyed by the clock. Concurrent callers share one load. */

@@ -1,4 +1,4 @@
-import { Command, Option } from "commander";
+import { Command } from "commander";
 import type { BackOffice } from "../backOffice/BackOffice.js";
 import { publishRecord, rebuildCatalogue, unpublishFixture } from "../backOffice/editFixtures.js";
 import { attachMedia, type AttachOptions, detachMedia } from "../backOffice/editMedia.js";
@@ -6,7 +6,6 @@ import { importFiles } from "../backOffice/importFiles.js";
 import { mirrorManuals, PUBLIC_HOST_POLICY } from "../backOffice/mirrorManuals.js";
 import { readRecordFile } from "../backOffice/readRecordFile.js";
 import { exportCatalogue, seedCatalogue, SHIPPED_SEED_PATH } from "../backOffice/seedFiles.js";
-import { MEDIA_KINDS } from "../catalogue/catalogueSchemas.js";
 import { ServerConfig } from "../config/ServerConfig.js";
 import { Database } from "../database/Database.js";
 import { MediaStore } from "../media/MediaStore.js";
@@ -77,7 +76,6 @@ function createProgram(backOffice: BackOffice): Command {
     .argument("<fixture>", FIXTURE_DESCRIPTION)
     .argument("<file>")
     .option("--title <title>", "the title that users see (default: the file's name)")
-    .addOption(new Option("--kind <kind>", "refuse content of another kind").choices(MEDIA_KINDS))
     .action(async (reference: string, path: string, options: AttachOptions) =>
       printOutcome(await attachMedia(backOffice, reference, path, options)),
     );

@@ -1,7 +1,10 @@
+import { closest, distance } from "fastest-levenshtein";
 import type { CatalogueIndex, FixtureSummary } from "../catalogue/catalogueSchemas.js";
 import { SearchableText, splitWords } from "./SearchableText.js";
 
 const EXACT_NAME_SCORE = 5;
+const LETTERS_PER_EDIT = 4;
+const MAX_EDIT_COUNT = 2;
 
 interface Entry {
   readonly fixture: FixtureSummary;
@@ -19,6 +22,8 @@ export interface FixtureMatch {
 /** Matches text against names, aliases and brands, ignoring case, accents, spacing and word order. */
 export class FixtureMatcher {
   private readonly entries: readonly Entry[];
+  /** The distinct words of brand and fixture names. */
+  private readonly vocabulary: string[];
 
   constructor({ brands, fixtures }: Pick<CatalogueIndex, "brands" | "fixtures">) {
     const textsByBrandId = new Map(
@@ -29,14 +34,26 @@ export class FixtureMatcher {
       const fullName = new SearchableText(`${fixture.brandName} ${fixture.name}`);
       return { fixture, names, texts: [...names, ...(textsByBrandId.get(fixture.brandId) ?? []), fullName] };
     });
+    const allNames = [...brands, ...fixtures].flatMap(({ name, aliases }) => [name, ...aliases]);
+    this.vocabulary = [...new Set(allNames.flatMap(splitWords))];
+  }
+
+  /** Replaces each term that occurs in no fixture with the closest word, if one is close enough. */
+  correctSpelling(text: string): string {
+    const terms = splitTerms(text).map((term) => {
+      const maxDistance = Math.min(Math.floor(term.length / LETTERS_PER_EDIT), MAX_EDIT_COUNT);
+      // A different number is another model, not a misspelling.
+      if (maxDistance === 0 || /\d/.test(term)) return term;
+      if (this.entries.some((entry) => scoreTerms(entry, [term]) > 0)) return term;
+      const word = closest(term, this.vocabulary) ?? term;
+      return distance(term, word) <= maxDistance ? word : term;
+    });
+    return terms.join(" ");
   }
 
   /** Returns the fixtures that contain every term of `text`, best first. Empty text matches all, in index order. */
   findMatches(text: string): FixtureMatch[] {
-    const terms = text
-      .split(/[\s\p{P}]+/u)
-      .map((term) => splitWords(term).join(""))
-      .filter((term) => term !== "");
+    const terms = splitTerms(text);
     if (terms.length === 0) return this.entries.map(({ fixture }) => ({ fixture, score: 0 }));
     const distinctTerms = [...new Set(terms)];
     const letters = terms.join("");
@@ -49,6 +66,14 @@ export class FixtureMatcher {
     }
     return matches.sort((a, b) => b.score - a.score || a.fixture.name.length - b.fixture.name.length);
   }
+}
+
+/** Splits at spaces and punctuation only: "PAR64 b-eye" gives par64, b and eye. */
+function splitTerms(text: string): string[] {
+  return text
+    .split(/[\s\p{P}]+/u)
+    .map((term) => splitWords(term).join(""))
+    .filter((term) => term !== "");
 }
 
 function createTexts(names: readonly string[]): SearchableText[] {

@@ -13,7 +13,7 @@ export class SearchService {
   async searchFixtures(query: SearchQuery): Promise<FixtureSummary[]> {
     const matcher = await this.getMatcher();
     return matcher
-      .findMatches(query.q ?? "")
+      .findMatches(matcher.correctSpelling(query.q ?? ""))
       .filter(({ fixture }) => passesFilters(fixture, query))
       .slice(0, query.limit)
       .map(({ fixture }) => fixture);

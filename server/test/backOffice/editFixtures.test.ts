@@ -115,6 +115,12 @@ test("an export omits unpublished fixtures", async () => {
   expect(await exportText()).not.toContain("Unexported");
 });
 
+test("an export writes an implausible figure as null", async () => {
+  await importFixture("Implausible", { powerW: 99_999 });
+  const lines = (await exportText()).split("\n");
+  expect(JSON.parse(lines.find((line) => line.includes("Implausible"))!).powerW).toBeNull();
+});
+
 test("a rebuild publishes again only the fixtures whose derived rows differ", async () => {
   await importFixture("Current");
   const fixtureId = await importFixture("Outdated");

@@ -7,6 +7,7 @@ import { MAX_UNPACKED_ARCHIVE_BYTES } from "../../src/config/limits.js";
 import { MAX_DEFINITION_BYTES } from "../../src/importers/index.js";
 import { fetchChanges, fetchCursor, fetchFixture, fetchIndex, getBackOffice } from "../support/catalogue.js";
 import {
+  createGdtfArchive,
   createOflText,
   createPhoto,
   createQlcText,
@@ -121,6 +122,30 @@ test("a brand spelled in two ways is published under its commoner spelling", asy
     "Two-Words",
     "Two-Words",
   ]);
+});
+
+test("a GDTF thumbnail becomes the fixture's photo", async () => {
+  const photo = await createPhoto();
+  const { outcomes } = await importContents({ "pictured.gdtf": createGdtfArchive("Pictured", photo) });
+  const { media } = await fetchFixture(server, outcomes[0]!.fixtureId);
+  expect((await server.http.get(`/media/${media[0]!.fileKey}`)).body).toEqual(photo);
+});
+
+test("a newer GDTF file's thumbnail replaces the older one", async () => {
+  await importContents({ "old.gdtf": createGdtfArchive("Repainted", await createPhoto("red")) });
+  const { outcomes } = await importContents({
+    "new.gdtf": createGdtfArchive("Repainted", await createPhoto("blue")),
+  });
+  expect(outcomes).toMatchObject([{ status: "changed" }]);
+  expect((await fetchFixture(server, outcomes[0]!.fixtureId)).media).toHaveLength(1);
+});
+
+test("a damaged GDTF thumbnail gives a warning, and the fixture is imported", async () => {
+  const thumbnail = (await createPhoto()).subarray(0, 100);
+  expect(await importContents({ "damaged.gdtf": createGdtfArchive("Damaged", thumbnail) })).toMatchObject({
+    outcomes: [{ status: "added" }],
+    warnings: [expect.stringContaining("thumbnail picture.png ignored")],
+  });
 });
 
 test.each([

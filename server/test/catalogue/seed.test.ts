@@ -65,9 +65,9 @@ describe("searching the seed", () => {
     ["mac aura", /^Martin MAC Aura$/],
     ["aura martin", /^Martin MAC Aura$/],
     ["macaura", /^Martin MAC Aura$/],
-    ["sharpy", /^Clay ?Paky Sharpy$/i],
+    ["sharpi", /^Clay ?Paky Sharpy$/i],
     ["source 4 lustr", /^ETC Source Four.*Lustr/],
-    ["american dj mega hex", /Mega Hex Par$/i],
+    ["adj mega hex", /Mega Hex Par$/i],
     ["b eye k20", /B-EYE K20$/i],
     ["par64", /PAR ?64/i],
   ])('"%s" finds the intended fixture in the top three', async (q, expectedName) => {

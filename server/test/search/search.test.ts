@@ -49,6 +49,14 @@ test("a fixture is found by its brand's alias", async () => {
   expect(await searchNames({ q: "american dj" })).toEqual(["Test Hotspot"]);
 });
 
+test("a misspelt word is corrected", async () => {
+  expect(await searchNames({ q: "eclaar wash" })).toEqual(["Éclair Wash 600"]);
+});
+
+test("a wrong number is not corrected", async () => {
+  expect(await searchNames({ q: "wash 6000" })).toEqual([]);
+});
+
 test("a whole word ranks above a part of one", async () => {
   expect(await searchNames({ q: "spot" })).toEqual(["Spot 250", "Spot 250+", "Test Hotspot"]);
 });
