@@ -1,24 +1,20 @@
-import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { RecentView } from "../../../app/recents/RecentService";
 import { formatCount } from "../../../domain/format/numbers";
 import { AppText } from "../../components/AppText";
-import { RaisedButton } from "../../components/controls/RaisedButton";
 import { TextButton } from "../../components/controls/TextButton";
 import { StatusMessage } from "../../components/feedback/StatusMessage";
 import { useToast } from "../../components/feedback/ToastProvider";
-import { layoutStyles } from "../../components/layout/ScrollContent";
 import { useAction } from "../../hooks/useAction";
 import { useDialogs } from "../../hooks/useDialogs";
 import { useObservable } from "../../hooks/useObservable";
 import { useServices } from "../../hooks/useServices";
 import { spacing } from "../../theme/theme";
-import { SavedFixtureRow } from "./SavedFixtureRow";
+import { FindFixtureButton } from "./FindFixtureButton";
+import { SavedFixtureList } from "./SavedFixtureList";
 
 export function RecentsScreen(): ReactElement {
-  const navigation = useNavigation();
   const { recents } = useServices();
   const views = useObservable(recents.state);
   const { confirmAction } = useDialogs();
@@ -49,36 +45,20 @@ export function RecentsScreen(): ReactElement {
         title="Nothing viewed yet"
         message="The last 100 fixtures you open appear here."
       >
-        <RaisedButton
-          label="Find a fixture"
-          variant="accent"
-          onPress={() => navigation.navigate("Tabs", { screen: "Fixtures" })}
-        />
+        <FindFixtureButton />
       </StatusMessage>
     );
   }
 
   return (
-    <View style={[layoutStyles.readableColumn, styles.column]}>
+    <View style={styles.column}>
       <View style={styles.header}>
         <AppText variant="caption" tone="textSecondary">
           {formatCount(views.length, "fixture")}
         </AppText>
         <TextButton label="Clear history" tone="error" onPress={clearHistory.run} />
       </View>
-      <FlashList
-        data={views}
-        keyExtractor={({ fixture }) => fixture.id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item, index }) => (
-          <SavedFixtureRow
-            fixture={item.fixture}
-            listName="Recents"
-            onOpen={({ id }) => navigation.navigate("FixtureDetail", { fixtureId: id })}
-            onRemove={() => removeView.run(item, index)}
-          />
-        )}
-      />
+      <SavedFixtureList listName="Recents" entries={views} onRemove={removeView.run} />
     </View>
   );
 }

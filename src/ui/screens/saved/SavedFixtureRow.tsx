@@ -11,17 +11,17 @@ import { buttonColours, colours, spacing } from "../../theme/theme";
 
 const SWIPE_DISTANCE = 120;
 
-interface SavedFixtureRowProps {
+export interface SavedFixtureProps {
   /** As saved; the catalogue's current summary replaces it while the fixture is listed. */
   readonly fixture: FixtureSummary;
-  readonly listName: string;
+  readonly listName: "Favourites" | "Recents";
   readonly onOpen: (fixture: FixtureSummary) => void;
   /** Resolves to whether the fixture was removed. */
   readonly onRemove: () => Promise<boolean>;
 }
 
 /** A fixture row that a swipe to the left, or its button, removes. */
-export function SavedFixtureRow(props: SavedFixtureRowProps): ReactElement {
+export function SavedFixtureRow(props: SavedFixtureProps): ReactElement {
   const { listName, onOpen, onRemove } = props;
   const fixture = useFixtureSummary(props.fixture.id) ?? props.fixture;
   const swipeable = useRef<SwipeableMethods>(null);

@@ -1,23 +1,22 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import type { FixtureSummary } from "../../../domain/catalogue/fixture";
 import { formatFootprints } from "../../../domain/catalogue/labels";
 import { AppText } from "../../components/AppText";
 import { FixtureThumbnail } from "../../components/catalogue/FixtureThumbnail";
 import { Tile } from "../../components/controls/Tile";
 import { useFixtureAvailability, useFixtureSummary } from "../../hooks/useFixtureSummary";
 import { spacing } from "../../theme/theme";
+import type { SavedFixtureProps } from "./SavedFixtureRow";
 
 const THUMBNAIL_SIZE = 96;
+const CORNERS = {
+  Favourites: { icon: "star", variant: "accent" },
+  Recents: { icon: "close", variant: "primary" },
+} as const;
 
-interface FavouriteTileProps {
-  readonly fixture: FixtureSummary;
-  readonly onOpen: (fixture: FixtureSummary) => void;
-  readonly onRemove: () => void;
-}
-
-export function FavouriteTile({ fixture: savedFixture, onOpen, onRemove }: FavouriteTileProps): ReactElement {
-  const fixture = useFixtureSummary(savedFixture.id) ?? savedFixture;
+export function SavedFixtureTile(props: SavedFixtureProps): ReactElement {
+  const { listName, onOpen, onRemove } = props;
+  const fixture = useFixtureSummary(props.fixture.id) ?? props.fixture;
   const status = {
     on_device: formatFootprints(fixture.footprints),
     online_only: "Online only",
@@ -29,12 +28,7 @@ export function FavouriteTile({ fixture: savedFixture, onOpen, onRemove }: Favou
       <Tile
         label={`${fixture.name}, ${fixture.brandName}, ${status}`}
         onPress={() => onOpen(fixture)}
-        corner={{
-          icon: "star",
-          variant: "accent",
-          label: `Remove ${fixture.name} from Favourites`,
-          onPress: onRemove,
-        }}
+        corner={{ ...CORNERS[listName], label: `Remove ${fixture.name} from ${listName}`, onPress: onRemove }}
       >
         <View style={styles.thumbnail}>
           <FixtureThumbnail fixture={fixture} size={THUMBNAIL_SIZE} />
