@@ -72,3 +72,11 @@ test("a response gives the offset of the server's clock", async () => {
   await getHealth();
   expect(api.clockOffsetMs.getSnapshot()).toBe(-3_000);
 });
+
+test("a response that the HTTP cache can replay does not set the clock offset", async () => {
+  const response = createJsonResponse({}, 200, Date.parse("2020-01-01"));
+  response.headers.set("ETag", 'W/"1"');
+  const { api, getHealth } = createApi(() => response);
+  await getHealth();
+  expect(api.clockOffsetMs.getSnapshot()).toBeNull();
+});

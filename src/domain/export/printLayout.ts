@@ -15,6 +15,15 @@ export interface PrintColumn<Row> {
   readonly isFigure?: boolean;
 }
 
+/**
+ * Matches only on iOS. Its print engine, WebKit, neither repeats a `thead` nor keeps a table row on one page,
+ * but it does keep a block whole.
+ */
+export const IOS_CONDITION = "@supports (-webkit-touch-callout: none)";
+
+/** On iOS, each group of this many rows is a block with a header of its own. */
+const GROUP_ROW_COUNT = 12;
+
 const PRINT_STYLES = `
 @page { margin: 14mm 12mm; }
 * { box-sizing: border-box; }
@@ -35,6 +44,13 @@ td { border-bottom: 0.5pt solid #999; overflow-wrap: anywhere; }
 td.figure, .mono { font-family: Menlo, "Roboto Mono", "DejaVu Sans Mono", monospace; font-size: 9pt; }
 .note { font-size: 8pt; }
 .warning { margin: 3mm 0; padding: 2mm 3mm; border: 1.5pt solid #000; break-inside: avoid; }
+.group-header { display: none; }
+${IOS_CONDITION} {
+  .grouped { display: block; }
+  .grouped thead { display: none; }
+  .grouped tbody { display: table; width: 100%; table-layout: inherit; break-inside: avoid; }
+  .group-header { display: table-row; }
+}
 `;
 
 /** Renders a table whose header repeats on each page and whose rows never split across pages. */
@@ -43,8 +59,13 @@ export function renderPrintTable<Row>(columns: readonly PrintColumn<Row>[], rows
   const headers = columns.map((column) => html`<th class="${getClassName(column)}">${column.header}</th>`);
   const renderCells = (row: Row): Html[] =>
     columns.map((column) => html`<td class="${getClassName(column)}">${column.renderCell(row)}</td>`);
+  const groups = Array.from({ length: Math.ceil(rows.length / GROUP_ROW_COUNT) }, (_, groupIndex) => {
+    const groupRows = rows.slice(groupIndex * GROUP_ROW_COUNT, (groupIndex + 1) * GROUP_ROW_COUNT);
+    // prettier-ignore
+    return html`<tbody><tr class="group-header">${headers}</tr>${groupRows.map((row) => html`<tr>${renderCells(row)}</tr>`)}</tbody>`;
+  });
   // prettier-ignore
-  return html`<table><thead><tr>${headers}</tr></thead><tbody>${rows.map((row) => html`<tr>${renderCells(row)}</tr>`)}</tbody></table>`;
+  return html`<table class="grouped"><thead><tr>${headers}</tr></thead>${groups}</table>`;
 }
 
 /** Returns a complete black-on-white HTML page for conversion to PDF. */

@@ -159,3 +159,9 @@ test("a support ticket whose response is lost is stored once", async () => {
   expect([...server.getAccount(OWNER_EMAIL).ticketsById.values()]).toMatchObject([TICKET]);
   expect(app.services.sync.pendingCount.getSnapshot()).toBe(0);
 });
+
+test("signing out deletes the copies of exported files", async () => {
+  await app.device.sharing.shareFile({ format: "csv", baseName: "Inventory", text: "" });
+  await app.services.session.signOut();
+  expect(app.device.sharedFiles).toEqual([]);
+});

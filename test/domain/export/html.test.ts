@@ -24,3 +24,11 @@ test("a print document escapes its title and table cells", () => {
 
   expect(renderPrintDocument({ title: "</title><script>", body })).not.toMatch(/<img|<script/);
 });
+
+test("a print table has a header for each twelve rows, which iOS shows in place of a repeated thead", () => {
+  const rows = Array.from({ length: 25 }, (_, index) => index);
+
+  const { markup } = renderPrintTable([{ header: "Unit", renderCell: String }], rows);
+
+  expect(markup.match(/class="group-header"/g)).toHaveLength(3);
+});

@@ -1,7 +1,7 @@
 import { renderDipDrawing } from "../../dip/dipDrawing";
 import type { DipLayout } from "../../dip/dipLayout";
 import { type Html, html, trustMarkup } from "../../export/html";
-import { renderPrintDocument } from "../../export/printLayout";
+import { IOS_CONDITION, renderPrintDocument } from "../../export/printLayout";
 import { formatAddress } from "../address";
 import type { Plan } from "../plan";
 import { analysePlan } from "../planAnalysis";
@@ -28,6 +28,10 @@ td.label { height: 33mm; padding: 2mm 3mm; border: 0.5pt dashed #000; }
 .heading span:last-child { text-align: right; }
 .address { font-size: 24pt; font-weight: bold; line-height: 1.15; }
 .dip { display: block; height: 9.5mm; margin-top: 1mm; }
+${IOS_CONDITION} {
+  table, tbody { display: block; }
+  tr { display: table; width: 100%; table-layout: fixed; }
+}
 `;
 
 function renderLabel(unit: CheckedUnit | undefined, dipLayout: DipLayout): Html {

@@ -32,7 +32,7 @@ const STYLES = `${UNIT_WARNING_STYLES}
 .dip { display: block; height: 6.4mm; }
 .address { font-size: 11pt; }
 .checkbox { display: block; width: 3.6mm; height: 3.6mm; border: 0.8pt solid #000; }
-.totals tbody tr:last-child td { border-bottom: 1pt solid #000; font-weight: bold; }
+.totals tbody:last-child tr:last-child td { border-bottom: 1pt solid #000; font-weight: bold; }
 .totals .note { font-weight: normal; }
 .units td { padding-top: 0.8mm; padding-bottom: 0.8mm; }
 .units th:nth-child(3) { width: 12%; }
