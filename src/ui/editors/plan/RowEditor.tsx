@@ -151,7 +151,7 @@ export function RowEditor({ plan, row, isNew, onDone }: RowEditorProps): ReactEl
               label={isDirty ? "Save and duplicate row" : "Duplicate row"}
               description="The copy takes the next free address"
               trailing={false}
-              onPress={saveAndDuplicateRow}
+              onPress={isSubmitting ? undefined : saveAndDuplicateRow}
             />
             <SummaryRow
               icon="trash-can-outline"

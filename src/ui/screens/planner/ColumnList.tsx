@@ -24,6 +24,8 @@ export function ColumnList<Item>({
   return (
     <FlashList
       {...list}
+      // A list without controls must still scroll from a keyboard.
+      tabIndex={0}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       renderItem={({ item, index }) => renderCell(renderItem(item, index))}

@@ -18,7 +18,7 @@ export function FigureGrid({ figures }: { readonly figures: readonly Figure[] })
           <AppText variant="caption" tone="textSecondary">
             {label}
           </AppText>
-          <AppText variant="figure" tone={tone}>
+          <AppText variant="figureHeading" tone={tone}>
             {value}
           </AppText>
         </View>
@@ -29,5 +29,6 @@ export function FigureGrid({ figures }: { readonly figures: readonly Figure[] })
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  figure: { flexGrow: 1 },
+  // The minimum width aligns the columns of neighbouring cards.
+  figure: { flexGrow: 1, minWidth: "20%" },
 });

@@ -103,7 +103,7 @@ function PowerView({ plan }: { readonly plan: Plan }): ReactElement {
       {overloadedCount > 0 && (
         <Notice
           kind="error"
-          message={`${formatCount(overloadedCount, "fixture draws", "fixtures draw")} more than one circuit may carry.`}
+          message={`${formatCount(overloadedCount, "fixture is", "fixtures are each")} over the limit of a circuit.`}
         />
       )}
       {POWER_SETTINGS.map((setting) => (

@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.md,
     paddingVertical: spacing.sm,
-    paddingLeft: spacing.xs,
+    paddingLeft: spacing.sm,
     overflow: "hidden",
     borderWidth: 1,
     borderColor: colours.surface,
