@@ -1,0 +1,67 @@
+import { buildPlan, buildRow } from "../../test/support/planBuilders";
+import { getVisibleText, isWide, launchApp, openTab } from "../support/app";
+import { captureScreen } from "../support/captureScreen";
+import { fillFields, getButton, storePlans } from "../support/planner";
+import { test } from "../support/test";
+
+const SHARPY = { fixtureName: "Sharpy", brandName: "Clay Paky", modeName: "Standard", footprint: 16 };
+const LONG_NAME = "Robin 800 LEDWash with a long descriptive name";
+const PLANS = [
+  buildPlan({
+    id: "main",
+    name: "Main stage",
+    rows: [
+      buildRow({ ...SHARPY, quantity: 24, position: "LX1", firstFixtureNumber: 101 }),
+      buildRow({ fixtureName: LONG_NAME, footprint: 37, startAddress: 380 }),
+    ],
+  }),
+  buildPlan({ id: "foyer", name: "Foyer", rows: [buildRow(SHARPY)] }),
+  buildPlan({ id: "empty", name: "Spring tour" }),
+];
+
+test("Live calculator", async ({ page }) => {
+  await launchApp(page);
+  await openTab(page, "Live");
+  await fillFields(page, { Footprint: "20", "Start address": "101", Count: "6" });
+  await captureScreen(page, "live-calculator");
+  await fillFields(page, { "Start address": "500" });
+  await captureScreen(page, "live-error");
+  await fillFields(page, { "Start address": "461", Count: "2" });
+  await captureScreen(page, "live-end-of-universe");
+  await getButton(page, /^Unit 2,/).click();
+  await captureScreen(page, "live-unit-switches");
+});
+
+test("Live with saved plans", async ({ page }) => {
+  await launchApp(page);
+  await openTab(page, "Live");
+  await page.getByRole("radio", { name: "Saved plan" }).click();
+  await page.getByText("No plans yet").waitFor();
+  await captureScreen(page, "live-no-plans");
+
+  await storePlans(page, PLANS);
+  await openTab(page, "Live");
+  await getButton(page, /^Spring tour/).click();
+  await captureScreen(page, "live-empty-plan");
+  await getButton(page, "Close plan").click();
+  await getButton(page, /^Foyer/).click();
+  await getButton(page, "Mark as set").click();
+  await page.getByText("Every unit is set.").waitFor();
+  await captureScreen(page, "live-plan-complete");
+  await getButton(page, "Close plan").click();
+
+  await getButton(page, /^Main stage/).click();
+  for (const tickedCount of [1, 2, 3]) {
+    await getButton(page, "Mark as set").click();
+    await getVisibleText(page, `${tickedCount} of 25 set`).waitFor();
+  }
+  await captureScreen(page, "live-plan-unit");
+  if (!isWide(page)) await getButton(page, "All units").click();
+  await captureScreen(page, "live-plan-all-units");
+  await getButton(page, /Fixture 105/).hover();
+  await page.mouse.wheel(0, 5000);
+  await getButton(page, new RegExp(`^${LONG_NAME}`)).click();
+  await captureScreen(page, "live-plan-overlap");
+  await getButton(page, "Close plan").click();
+  await captureScreen(page, "live-plans");
+});
