@@ -16,6 +16,42 @@ const layerZones = Object.entries(FORBIDDEN_LAYERS).map(([layer, forbiddenLayers
   from: forbiddenLayers.map((forbiddenLayer) => `./src/${forbiddenLayer}`),
 }));
 
+const UNAVAILABLE_ON_PHONE = "Browsers have this, but Hermes and React Native do not.";
+const UNAVAILABLE_GLOBALS = [
+  "crypto",
+  "document",
+  "indexedDB",
+  "Iterator",
+  "localStorage",
+  "location",
+  "Temporal",
+];
+const UNAVAILABLE_STATIC_MEMBERS = {
+  Array: ["fromAsync"],
+  Intl: [
+    "DisplayNames",
+    "DurationFormat",
+    "ListFormat",
+    "Locale",
+    "PluralRules",
+    "RelativeTimeFormat",
+    "Segmenter",
+  ],
+  Map: ["groupBy"],
+  Object: ["groupBy"],
+  RegExp: ["escape"],
+  StyleSheet: ["absoluteFillObject"],
+};
+const UNAVAILABLE_METHODS = ["getOrInsert", "throwIfAborted", "toBase64", "toHex", "toSorted"];
+const UNAVAILABLE_SYNTAX = [
+  // Iterator helpers, such as map.values().filter(…). Object.values(…) has an argument and returns an array.
+  "MemberExpression[property.name!='next'] > CallExpression.object[arguments.length=0][callee.property.name=/^(entries|keys|values)$/]",
+  "MemberExpression > CallExpression.object[callee.property.name='matchAll']",
+  "MemberExpression[object.name='signal'][property.name='reason']",
+  "NewExpression[callee.name='TextDecoder'][arguments.length>0][arguments.0.value!='utf-8']",
+  "Literal[regex.flags=/v/]",
+];
+
 module.exports = defineConfig([
   globalIgnores(["server/", "build/", "dist/", "android/", "ios/", "src/protocol/schema.generated.ts"]),
   expoConfig,
@@ -43,6 +79,27 @@ module.exports = defineConfig([
             },
           ],
         },
+      ],
+    },
+  },
+  {
+    // The preview and Jest run on V8, so neither notices these.
+    files: ["index.ts", "src/**"],
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        ...UNAVAILABLE_GLOBALS.map((name) => ({ name, message: UNAVAILABLE_ON_PHONE })),
+      ],
+      "no-restricted-properties": [
+        "error",
+        ...Object.entries(UNAVAILABLE_STATIC_MEMBERS).flatMap(([object, properties]) =>
+          properties.map((property) => ({ object, property, message: UNAVAILABLE_ON_PHONE })),
+        ),
+        ...UNAVAILABLE_METHODS.map((property) => ({ property, message: UNAVAILABLE_ON_PHONE })),
+      ],
+      "no-restricted-syntax": [
+        "error",
+        ...UNAVAILABLE_SYNTAX.map((selector) => ({ selector, message: UNAVAILABLE_ON_PHONE })),
       ],
     },
   },

@@ -43,6 +43,7 @@ export const sizes = {
   wideLayoutWidth: 840,
   /** From this window width dialogs are centred and not attached to the bottom edge. */
   tabletWidth: 600,
+  shortWindowHeight: 480,
   listPaneWidth: 400,
   readableWidth: 680,
   dialogWidth: 520,

@@ -35,6 +35,8 @@ export function RaisedButton(props: RaisedButtonProps): ReactElement {
   // The library's `stretch` leaves the face with no width, so it applies only until the width is measured.
   const [width, setWidth] = useState<number | null>(null);
   const { fill, edge, label: tone } = buttonColours[variant];
+  // Before the width is measured, Yoga lays the edge out off centre.
+  const depthColour = width === null ? colours.transparent : edge;
   return (
     <View
       style={[style, isDisabled && styles.disabled]}
@@ -50,9 +52,9 @@ export function RaisedButton(props: RaisedButtonProps): ReactElement {
         animateSize={false}
         buttonStyle={{
           backgroundColor: fill,
-          depthColor: edge,
+          depthColor: depthColour,
           disabledBackgroundColor: fill,
-          disabledDepthColor: edge,
+          disabledDepthColor: depthColour,
           borderRadius: radii.button,
           raiseAmount: sizes.buttonEdge,
           paddingHorizontal: spacing.sm,

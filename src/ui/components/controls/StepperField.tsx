@@ -51,7 +51,9 @@ export function StepperField(props: StepperFieldProps): ReactElement {
       <View style={[styles.controls, isDisplay && styles.displayControls]}>
         {!isDisplay && (
           <View style={styles.fill}>
-            <AppText variant="strong">{label}</AppText>
+            <AppText variant="strong" maxFontSizeMultiplier={1.3}>
+              {label}
+            </AppText>
             <AppText variant="caption" tone="textSecondary">
               {hint}
             </AppText>

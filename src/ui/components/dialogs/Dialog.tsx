@@ -3,7 +3,7 @@ import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useBackButton } from "../../hooks/useBackButton";
-import { useIsTablet } from "../../hooks/useLayout";
+import { useIsShortWindow, useIsTablet } from "../../hooks/useLayout";
 import { colours, radii, sizes, spacing } from "../../theme/theme";
 import { AppText } from "../AppText";
 import { IconButton } from "../controls/IconButton";
@@ -23,11 +23,21 @@ interface DialogProps {
 export function Dialog({ title, onDismiss, isFullHeight, actions, children }: DialogProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const isTablet = useIsTablet();
+  const isShortWindow = useIsShortWindow();
+  const hasScrollingActions = isShortWindow && !isFullHeight;
+  const actionRow = actions && <View style={styles.actions}>{actions}</View>;
   useBackButton(onDismiss);
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.backdrop}>
       <Pressable aria-hidden tabIndex={-1} onPress={() => onDismiss()} style={StyleSheet.absoluteFill} />
-      <View style={[styles.frame, isTablet && styles.centredFrame, { marginTop: top }]}>
+      <View
+        style={[
+          styles.frame,
+          isTablet && styles.centredFrame,
+          isShortWindow && styles.shortFrame,
+          { marginTop: top, marginBottom: isTablet ? bottom : 0 },
+        ]}
+      >
         <View
           role="dialog"
           aria-modal
@@ -48,11 +58,12 @@ export function Dialog({ title, onDismiss, isFullHeight, actions, children }: Di
           {isFullHeight ? (
             <View style={styles.fill}>{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
+            <ScrollView keyboardShouldPersistTaps="handled">
+              <View style={styles.content}>{children}</View>
+              {hasScrollingActions && actionRow}
             </ScrollView>
           )}
-          {actions && <View style={styles.actions}>{actions}</View>}
+          {!hasScrollingActions && actionRow}
         </View>
       </View>
     </KeyboardAvoidingView>
@@ -63,6 +74,7 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: colours.backdrop },
   frame: { flex: 1, justifyContent: "flex-end", paddingTop: spacing.xl, pointerEvents: "box-none" },
   centredFrame: { alignItems: "center", justifyContent: "center", paddingBottom: spacing.xl },
+  shortFrame: { paddingTop: spacing.xs, paddingBottom: 0 },
   sheet: {
     flexShrink: 1,
     overflow: "hidden",

@@ -36,6 +36,8 @@ export function TextField({ label, error, hint, suffix, style, ...input }: TextF
         <TextInput
           aria-label={label}
           selectTextOnFocus={isFigure}
+          // iOS's number pads have no return key, and get a Done button only with this hint.
+          enterKeyHint={isFigure ? "done" : undefined}
           {...INPUT_APPEARANCE}
           {...input}
           onFocus={(event) => {

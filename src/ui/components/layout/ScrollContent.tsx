@@ -6,12 +6,21 @@ import { sizes, spacing } from "../../theme/theme";
 /** Leaves room for a field's error and for the page's footer above the keyboard. */
 const KEYBOARD_CLEARANCE = 2.5 * sizes.buttonHeight;
 
-/** A scrolling column of readable width that keeps the focused field clear of the keyboard. */
-export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewProps): ReactElement {
+/** Keeps the focused field clear of the keyboard. A FlashList with fields takes it as `renderScrollComponent`. */
+export function FormScrollView(props: ScrollViewProps): ReactElement {
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
+}
+
+/** A FormScrollView with a column of readable width. */
+export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewProps): ReactElement {
+  return (
+    <FormScrollView
       {...props}
       contentContainerStyle={[layoutStyles.readableColumn, styles.content, contentContainerStyle]}
     />
