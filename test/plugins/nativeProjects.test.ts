@@ -9,10 +9,16 @@ const PREBUILD_TIMEOUT_MS = 300_000;
 const directory = mkdtempSync(path.join(tmpdir(), "rigbook-prebuild-"));
 
 function runExpo(commandLine, settings = {}) {
-  const { PATH, HOME } = process.env;
   return execFileSync(process.execPath, [require.resolve("expo/bin/cli"), ...commandLine.split(" ")], {
     cwd: directory,
-    env: { PATH, HOME, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...settings },
+    env: {
+      PATH: process.env.PATH,
+      HOME: process.env.HOME,
+      CI: "1",
+      EXPO_OFFLINE: "1",
+      EXPO_NO_TELEMETRY: "1",
+      ...settings,
+    },
     encoding: "utf8",
     stdio: "pipe",
   });
