@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsShortWindow } from "../../hooks/useLayout";
 import { colours, fonts, sizes, spacing } from "../../theme/theme";
 import { AppText } from "../AppText";
 import { IconButton } from "../controls/IconButton";
@@ -14,7 +15,7 @@ interface PageProps {
   readonly subtitle?: string;
   /** IconButtons at the right of the header. */
   readonly headerActions?: ReactNode;
-  /** The buttons of an ActionBar, which stays above the keyboard. */
+  /** The buttons of an ActionBar, which stays above the keyboard unless the window is short. */
   readonly footer?: ReactNode;
   /** True in the detail pane of a SplitView, where there is nothing to go back from. */
   readonly isPane?: boolean;
@@ -25,6 +26,7 @@ interface PageProps {
 export function Page({ title, subtitle, headerActions, footer, isPane, children }: PageProps): ReactElement {
   const navigation = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.page}>
       <View style={[!isPane && styles.headerBackground, { paddingTop: top }]}>
@@ -50,7 +52,7 @@ export function Page({ title, subtitle, headerActions, footer, isPane, children 
         <InsetBoundary>{children}</InsetBoundary>
       </View>
       {footer && (
-        <KeyboardStickyView offset={{ opened: Math.max(bottom - spacing.md, 0) }}>
+        <KeyboardStickyView enabled={!isShortWindow} offset={{ opened: Math.max(bottom - spacing.md, 0) }}>
           <ActionBar>{footer}</ActionBar>
         </KeyboardStickyView>
       )}

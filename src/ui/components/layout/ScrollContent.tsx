@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, type ScrollViewProps } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useIsShortWindow } from "../../hooks/useLayout";
 import { sizes, spacing } from "../../theme/theme";
 
 /** Leaves room for a field's error and for the page's footer above the keyboard. */
@@ -8,13 +9,8 @@ const KEYBOARD_CLEARANCE = 2.5 * sizes.buttonHeight;
 
 /** Keeps the focused field clear of the keyboard. A FlashList with fields takes it as `renderScrollComponent`. */
 export function FormScrollView(props: ScrollViewProps): ReactElement {
-  return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
-      keyboardShouldPersistTaps="handled"
-      {...props}
-    />
-  );
+  const clearance = useIsShortWindow() ? spacing.xl : KEYBOARD_CLEARANCE;
+  return <KeyboardAwareScrollView bottomOffset={clearance} keyboardShouldPersistTaps="handled" {...props} />;
 }
 
 /** A FormScrollView with a column of readable width. */
