@@ -12,11 +12,13 @@ import type { InventoryService } from "./InventoryService";
 /** Long enough for the largest file on a venue's slow connection. */
 const TIMEOUT_MS = 120_000;
 
-/** Android labels CSV files with any of the first four, depending on the app that saved them. */
+/** Android labels CSV files with any of the first six, depending on the app that saved them. */
 const STOCK_FILE_TYPES = [
   "text/csv",
   "text/comma-separated-values",
+  "text/x-csv",
   "application/csv",
+  "application/octet-stream",
   "application/vnd.ms-excel",
   "text/tab-separated-values",
   "text/plain",
