@@ -7,7 +7,10 @@ export function createIntegerTextSchema(min: number, max: number): z.ZodType<num
   return z
     .string()
     .trim()
-    .refine((text) => /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max, message)
+    .refine((text) => /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max, {
+      message,
+      abort: true,
+    })
     .transform(Number);
 }
 
