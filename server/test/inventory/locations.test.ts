@@ -5,6 +5,7 @@ import { publishTestFixture } from "../support/catalogue.js";
 import {
   createStockedCompany,
   createWrite,
+  fetchHistory,
   fetchQuantities,
   sendWrite,
   sendWrites,
@@ -88,6 +89,15 @@ describe("names", () => {
 });
 
 describe("deleting", () => {
+  test("two members' deletions of one location are both in the history", async () => {
+    await sendWrite(company.owner, createDeletion(1, company.vanId));
+    await sendWrite(company.member, createDeletion(2, company.vanId));
+
+    const entries = await fetchHistory(company.owner);
+
+    expect(entries.filter(({ action }) => action === "delete_location")).toHaveLength(2);
+  });
+
   test("a location that holds units needs a destination", async () => {
     expect((await sendWrite(company.member, createDeletion(1, company.warehouseId))).code).toBe(
       "location_not_empty",

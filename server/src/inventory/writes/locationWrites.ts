@@ -54,7 +54,11 @@ export function deleteLocation(
   const location = changes.getLocation(write.locationId);
   const destination = destinationLocationId === null ? null : resolveLocation(changes, destinationLocationId);
   if (!location || destination === undefined) return rejectWrite("location_not_found");
-  if (location.deleted) return APPLIED;
+  if (location.deleted) {
+    // Another member deleted it first. The history still records this write.
+    changes.applyLocationChange(stamp, "delete_location", location);
+    return APPLIED;
+  }
 
   const outcome = destination
     ? moveAllItems(changes, stamp, location, destination)
