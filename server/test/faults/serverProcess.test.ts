@@ -30,14 +30,17 @@ async function spawnServer() {
     PORT: "0",
     LOG_LEVEL: "silent",
   });
-  const [line] = await once(createInterface(child.stdout), "line");
-  return { child, http: supertest(JSON.parse(line).url) };
+  const stderr = text(child.stderr);
+  for await (const line of createInterface(child.stdout)) {
+    return { child, http: supertest(JSON.parse(line).url) };
+  }
+  throw new Error(`The server exited before listening: ${await stderr}`);
 }
 
 test("SIGTERM lets a running request finish before the process exits", async () => {
   const { child, http } = await spawnServer();
   const lock = await lockTable(server.database, "brands");
-  const response = http.get("/catalogue").then();
+  const response = http.get("/catalogue/index").then();
   await lock.waitForBlockedQuery();
 
   const exit = once(child, "exit");
