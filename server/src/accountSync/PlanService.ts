@@ -101,7 +101,7 @@ function hasSameContent(first: Plan, second: Plan): boolean {
 function createConflictCopy(plan: Plan): Plan {
   const baseName = plan.name
     .slice(0, MAX_PLAN_NAME_LENGTH - CONFLICT_COPY_SUFFIX.length)
-    // jsonb refuses the half of a surrogate pair that truncation can leave.
+    // Truncation can leave half of a surrogate pair.
     .replace(/\p{Surrogate}$/u, "");
   return { ...plan, id: randomUUID(), name: baseName + CONFLICT_COPY_SUFFIX };
 }

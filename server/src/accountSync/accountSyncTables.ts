@@ -1,4 +1,4 @@
-import { boolean, index, integer, jsonb, pgTable, primaryKey, uuid } from "drizzle-orm/pg-core";
+import { boolean, index, integer, json, jsonb, pgTable, primaryKey, uuid } from "drizzle-orm/pg-core";
 import { users } from "../accounts/accountTables.js";
 import { instant } from "../database/columns.js";
 import type { Favourite } from "./favouriteSchemas.js";
@@ -27,7 +27,8 @@ export const plans = pgTable(
   {
     ...revisionColumns,
     id: uuid().notNull(),
-    plan: jsonb().$type<Plan>(),
+    /** Not jsonb, which refuses U+0000 and unpaired surrogates: the plan could then never sync. */
+    plan: json().$type<Plan>(),
     isConflictCopy: boolean().notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.userId, table.id] }), index().on(table.userId, table.revision)],

@@ -112,6 +112,11 @@ test("another user's plan with the same ID is a separate plan", async () => {
   expect(await listNames()).toEqual(["Tour"]);
 });
 
+test.each(["\u0000", "\ud83d"])("a plan whose name holds %j is stored unchanged", async (name) => {
+  await client.savePlan({ ...plan, name }, 1).expect(200);
+  expect(await listNames()).toEqual([name]);
+});
+
 test("a plan of 1,000 rows is accepted", async () => {
   await client.savePlan(buildPlan({}, 1000)).expect(200);
 });
