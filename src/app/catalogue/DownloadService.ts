@@ -19,7 +19,7 @@ export type BrandStatus = "none" | BrandJob["status"];
 
 export type DownloadState =
   | { readonly status: "idle" }
-  | { readonly status: "downloading"; readonly progress: number }
+  | { readonly status: "downloading"; readonly isEverything: boolean; readonly progress: number }
   | { readonly status: "failed"; readonly failure: DownloadFailure; readonly request: DownloadRequest };
 
 function classifyFailure(error: unknown): DownloadFailure {
@@ -218,6 +218,8 @@ export class DownloadService {
   }
 
   private publishProgress(): void {
-    if (this.run) this.state.setSnapshot({ status: "downloading", progress: this.run.getProgress() });
+    if (!this.run) return;
+    const { isEverything } = this.run;
+    this.state.setSnapshot({ status: "downloading", isEverything, progress: this.run.getProgress() });
   }
 }

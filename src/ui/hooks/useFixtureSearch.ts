@@ -11,7 +11,7 @@ export interface FixtureSearch {
   readonly fixtures: readonly FixtureSummary[];
   readonly terms: readonly string[];
   readonly isCorrected: boolean;
-  /** "skipped" without a connection, a query, or a need to ask the server. */
+  /** "skipped" without a connection or a query, and for a list of given fixtures. */
   readonly onlineStatus: "skipped" | "searching" | "done" | "failed";
 }
 
@@ -52,13 +52,11 @@ export function useFixtureSearch(
   filters: SearchFilters,
   fixtureIds: ReadonlySet<string> | undefined,
 ): FixtureSearch {
-  const { catalogue, downloads, sync } = useServices();
+  const { catalogue, sync } = useServices();
   const index = useObservable(catalogue.state, (state) => state.index);
   const isOnline = useObservable(sync.isOnline);
-  const hasEverything =
-    useObservable(downloads.settings, ({ isEverything }) => isEverything) && index !== null;
 
-  const isOnlineNeeded = isOnline && !hasEverything && !fixtureIds && (text !== "" || hasFilters(filters));
+  const isOnlineNeeded = isOnline && !fixtureIds && (text !== "" || hasFilters(filters));
   const onlineQuery = useMemo(
     () => (isOnlineNeeded ? { text, filters, index } : null),
     [isOnlineNeeded, text, filters, index],

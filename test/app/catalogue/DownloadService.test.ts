@@ -89,6 +89,14 @@ describe("downloading", () => {
     expect([app.getBrandStatus("Martin"), app.getBrandStatus("ETC")]).toEqual(["done", "done"]);
   });
 
+  test("everything can be requested while one brand is downloading", async () => {
+    const app = await launchCatalogue();
+
+    await Promise.all([app.downloadBrand("Martin"), app.downloads.downloadEverything()]);
+
+    expect(app.catalogue.state.getSnapshot().storedBrands.size).toBe(4);
+  });
+
   test("a brand that is unpublished before its turn does not fail the download", async () => {
     const app = await launchCatalogue();
     await app.downloadBrand("ETC");

@@ -14,7 +14,10 @@ interface DownloadPromptProps {
 export function DownloadPrompt({ onChooseBrands }: DownloadPromptProps): ReactElement {
   const { downloads, sync } = useServices();
   const isOnline = useObservable(sync.isOnline);
-  const isDownloading = useObservable(downloads.state, ({ status }) => status === "downloading");
+  const isDownloading = useObservable(
+    downloads.state,
+    (state) => state.status === "downloading" && state.isEverything,
+  );
   return (
     <StatusMessage
       picture={<IllustrationGroup bodyShapes={["moving_spot", "moving_wash", "profile"]} />}

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { memo, useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { FlashList } from "@shopify/flash-list";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { FixtureSummary } from "../../../domain/catalogue/fixture";
 import { formatCount } from "../../../domain/format/numbers";
@@ -8,6 +8,7 @@ import { useHasStoredBrands } from "../../hooks/useBrandListing";
 import { useFixtureSearch } from "../../hooks/useFixtureSearch";
 import { useObservable } from "../../hooks/useObservable";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
+import { useScrollReset } from "../../hooks/useScrollReset";
 import { useServices } from "../../hooks/useServices";
 import { spacing } from "../../theme/theme";
 import { AppText } from "../AppText";
@@ -40,8 +41,7 @@ export const FixtureResults = memo(function FixtureResults(props: FixtureResults
   const hasBrands = useHasStoredBrands();
   const { fixtures, terms, isCorrected, onlineStatus } = useFixtureSearch(text, filters, fixtureIds);
   const refreshControl = usePullToRefresh();
-  const listRef = useRef<FlashListRef<FixtureSummary>>(null);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [text, filters]);
+  const listRef = useScrollReset<FixtureSummary>(text, filters);
 
   const isFiltered = hasFilters(filters);
   const isBrowsing = text === "" && !isFiltered && !fixtureIds;

@@ -11,6 +11,7 @@ import { SectionHeading } from "../../components/layout/SectionHeading";
 import { useBrandListing, useKnownBrands } from "../../hooks/useBrandListing";
 import { useIsTablet } from "../../hooks/useLayout";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
+import { useScrollReset } from "../../hooks/useScrollReset";
 import type { TabParamList } from "../../navigation/routes";
 import { catalogueSizes } from "../../theme/catalogueSizes";
 import { spacing } from "../../theme/theme";
@@ -30,6 +31,7 @@ export function BrandsScreen(): ReactElement {
   const columnCount = useColumnCount();
   const refreshControl = usePullToRefresh();
   const [text, setText] = useState("");
+  const listRef = useScrollReset<BrandRow>(text);
   const rows = useMemo(
     () => createBrandRows(searchBrands(brands ?? [], text), columnCount),
     [brands, text, columnCount],
@@ -66,6 +68,7 @@ export function BrandsScreen(): ReactElement {
           <NoBrandsMessage onClear={() => setText("")} />
         ) : (
           <FlashList
+            ref={listRef}
             data={rows}
             getItemType={({ heading }) => (heading === null ? "tiles" : "heading")}
             renderItem={({ item }) => renderRow(item)}

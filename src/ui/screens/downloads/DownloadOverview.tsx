@@ -13,6 +13,7 @@ import { spacing } from "../../theme/theme";
 import { StorageCard } from "./StorageCard";
 
 interface DownloadOverviewProps {
+  readonly hasTwoColumns: boolean;
   readonly brands: readonly Brand[];
   /** Null until the server has been reached. */
   readonly listedBrands: readonly (Brand & BrandSizes)[] | null;
@@ -25,12 +26,19 @@ function describeManuals(listedBrands: DownloadOverviewProps["listedBrands"]): s
 }
 
 /** The controls for the catalogue as a whole. */
-export function DownloadOverview({ brands, listedBrands }: DownloadOverviewProps): ReactElement {
+export function DownloadOverview({
+  hasTwoColumns,
+  brands,
+  listedBrands,
+}: DownloadOverviewProps): ReactElement {
   const { catalogue, downloads, sync } = useServices();
   const isOnline = useObservable(sync.isOnline);
   const { includesManuals, isEverything } = useObservable(downloads.settings);
   const { storedBrands } = useObservable(catalogue.state);
-  const isDownloading = useObservable(downloads.state, ({ status }) => status === "downloading");
+  const isDownloading = useObservable(
+    downloads.state,
+    (state) => state.status === "downloading" && state.isEverything,
+  );
   const setIncludesManuals = useAction((value: boolean) => downloads.setIncludesManuals(value));
 
   const isMissing = ({ id }: Brand): boolean => !storedBrands.has(id);
@@ -39,43 +47,50 @@ export function DownloadOverview({ brands, listedBrands }: DownloadOverviewProps
     .reduce((sum, brand) => sum + downloads.getDownloadByteCount(brand), 0);
 
   return (
-    <View style={styles.overview}>
-      <StorageCard brands={brands} />
-      {isEverything && !brands.some(isMissing) ? (
-        <Notice
-          kind="success"
-          title="Everything is downloaded"
-          message="New fixtures and corrections arrive whenever you're online."
-        />
-      ) : (
-        <View style={styles.action}>
-          <RaisedButton
-            label="Download everything"
-            icon="download"
-            variant="accent"
-            isBusy={isDownloading}
-            onPress={() => void downloads.downloadEverything()}
+    <View style={[styles.overview, hasTwoColumns && styles.columns]}>
+      <View style={hasTwoColumns && styles.column}>
+        <StorageCard brands={brands} />
+      </View>
+      <View style={[styles.controls, hasTwoColumns && styles.column]}>
+        {isEverything && !brands.some(isMissing) ? (
+          <Notice
+            kind="success"
+            title="Everything is downloaded"
+            message="New fixtures and corrections arrive whenever you're online."
           />
-          <AppText variant="caption" tone="textSecondary" style={styles.estimate}>
-            {!isOnline && "You're offline. Connect to download more."}
-            {isOnline &&
-              remainingByteCount !== undefined &&
-              `About ${formatBytes(remainingByteCount)}, photos included`}
-          </AppText>
-        </View>
-      )}
-      <SwitchRow
-        label="Include manuals"
-        description={describeManuals(listedBrands)}
-        value={includesManuals}
-        onChange={(value) => void setIncludesManuals.run(value)}
-      />
+        ) : (
+          <View style={styles.action}>
+            <RaisedButton
+              label="Download everything"
+              icon="download"
+              variant="accent"
+              isBusy={isDownloading}
+              onPress={() => void downloads.downloadEverything()}
+            />
+            <AppText variant="caption" tone="textSecondary" style={styles.estimate}>
+              {!isOnline && "You're offline. Connect to download more."}
+              {isOnline &&
+                remainingByteCount !== undefined &&
+                `About ${formatBytes(remainingByteCount)}, photos included`}
+            </AppText>
+          </View>
+        )}
+        <SwitchRow
+          label="Include manuals"
+          description={describeManuals(listedBrands)}
+          value={includesManuals}
+          onChange={(value) => void setIncludesManuals.run(value)}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   overview: { gap: spacing.md, padding: spacing.md },
+  columns: { flexDirection: "row", gap: spacing.xl },
+  column: { flex: 1 },
+  controls: { gap: spacing.md },
   action: { gap: spacing.sm },
   estimate: { textAlign: "center" },
 });

@@ -14,6 +14,7 @@ import { useAction } from "../../hooks/useAction";
 import { useBrandListing, useKnownBrands, type BrandListingLoad } from "../../hooks/useBrandListing";
 import { useDialogs } from "../../hooks/useDialogs";
 import { useIsTablet, useIsWideLayout } from "../../hooks/useLayout";
+import { useScrollReset } from "../../hooks/useScrollReset";
 import { useServices } from "../../hooks/useServices";
 import { spacing } from "../../theme/theme";
 import { BrandDownloadRow } from "./BrandDownloadRow";
@@ -53,12 +54,16 @@ function DownloadList({ brands, listedBrands }: DownloadListProps): ReactElement
   const isWide = useIsWideLayout();
   const isTablet = useIsTablet();
   const [text, setText] = useState("");
+  const listRef = useScrollReset<Brand>(text);
   const matches = useMemo(() => searchBrands(brands, text), [brands, text]);
   const sizesById = useMemo(() => new Map(listedBrands?.map((brand) => [brand.id, brand])), [listedBrands]);
 
-  const overview = <DownloadOverview brands={brands} listedBrands={listedBrands} />;
+  const overview = (
+    <DownloadOverview hasTwoColumns={isTablet && !isWide} brands={brands} listedBrands={listedBrands} />
+  );
   const brandList = (
     <FlashList
+      ref={listRef}
       data={matches}
       numColumns={isTablet ? 2 : 1}
       keyExtractor={({ id }) => id}

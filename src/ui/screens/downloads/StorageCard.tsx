@@ -49,6 +49,6 @@ export function StorageCard({ brands }: { readonly brands: readonly Brand[] }): 
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", gap: spacing.lg, padding: spacing.lg },
+  card: { flexGrow: 1, flexDirection: "row", alignItems: "center", gap: spacing.lg, padding: spacing.lg },
   labels: { flex: 1 },
 });
