@@ -3,7 +3,7 @@ import { findMatches, rankEntries, scanEntries, type ScoreBuckets } from "./scan
 import { findTerm } from "./scoring";
 import type { SearchEntry } from "./searchKey";
 import { findSpellings, findSplits } from "./spelling";
-import { splitSearchText } from "./words";
+import { normaliseText, splitSearchText } from "./words";
 
 const PENALTY_PER_ERROR = 16;
 const MAX_UNKNOWN_TERM_COUNT = 2;
@@ -61,6 +61,13 @@ function scanCorrections(
   }
 }
 
+function searchCorrections(entries: readonly SearchEntry[], terms: readonly string[]): SearchResult {
+  const matches: CorrectedMatches = { buckets: [], terms: new Set(terms) };
+  scanCorrections(entries, terms, 0, matches);
+  const correctedMatches = [...new Set(rankEntries(matches.buckets))];
+  return { entries: correctedMatches, terms: [...matches.terms], isCorrected: correctedMatches.length > 0 };
+}
+
 function searchText(entries: readonly SearchEntry[], text: string): SearchResult {
   const terms = splitSearchText(text);
   // Text of punctuation alone, or in a script that no name uses, matches nothing.
@@ -69,10 +76,12 @@ function searchText(entries: readonly SearchEntry[], text: string): SearchResult
   if (exactMatches.length > 0 || terms.length > MAX_CORRECTED_TERM_COUNT) {
     return { entries: exactMatches, terms, isCorrected: false };
   }
-  const matches: CorrectedMatches = { buckets: [], terms: new Set(terms) };
-  scanCorrections(entries, terms, 0, matches);
-  const correctedMatches = [...new Set(rankEntries(matches.buckets))];
-  return { entries: correctedMatches, terms: [...matches.terms], isCorrected: correctedMatches.length > 0 };
+  const corrected = searchCorrections(entries, terms);
+  // A typo in a model code ("EFX-8o0") leaves terms too short to correct, so each typed word is tried whole.
+  const typedWords = text.split(/\s+/).map(normaliseText).filter(Boolean);
+  return corrected.isCorrected || typedWords.length === terms.length
+    ? corrected
+    : searchCorrections(entries, typedWords);
 }
 
 /**

@@ -91,6 +91,10 @@ describe("misspelled search text", () => {
     expect(findNames(text)[0]).toBe("Profile Four");
   });
 
+  test("finds a model code with a letter in place of a digit", () => {
+    expect(findNames("sample 25o0")[0]).toBe("Sample 2500 Wash");
+  });
+
   test("reports that the results are for a corrected spelling", () => {
     expect(searchFixtures(entries, { text: "profyle" }).isCorrected).toBe(true);
   });
