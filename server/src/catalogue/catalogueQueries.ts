@@ -1,6 +1,7 @@
 import { asc, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import type { Database, QueryRunner, Transaction } from "../database/Database.js";
+import { getSingleRow } from "../database/getSingleRow.js";
 import type { CatalogueIndex } from "./catalogueSchemas.js";
 import { brandDownloads, brands, catalogueClock, fixtureContents, fixtures } from "./catalogueTables.js";
 
@@ -27,9 +28,7 @@ export function readSnapshot<Result>(
 }
 
 export async function readClock(runner: QueryRunner): Promise<Date> {
-  const [clock] = await runner.select().from(catalogueClock);
-  if (!clock) throw new Error("The table catalogue_clock has no row.");
-  return clock.stamp;
+  return getSingleRow(await runner.select().from(catalogueClock)).stamp;
 }
 
 /** Returns the matching fixtures in (updatedAt, id) order. */

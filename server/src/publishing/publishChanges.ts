@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import { catalogueClock } from "../catalogue/catalogueTables.js";
 import type { Database, Transaction } from "../database/Database.js";
+import { getSingleRow } from "../database/getSingleRow.js";
 import { type FixtureOutcome, publishBrand } from "./publishBrand.js";
 
 export type ProgressListener = (completedCount: number, totalCount: number) => void;
@@ -47,7 +48,6 @@ export function publishChanges(
 
 /** Waits for other publishers. The stamp follows the previous one even if the system time has moved back. */
 async function lockNextStamp(transaction: Transaction): Promise<Date> {
-  const [clock] = await transaction.select().from(catalogueClock).for("update");
-  if (!clock) throw new Error("The table catalogue_clock has no row.");
+  const clock = getSingleRow(await transaction.select().from(catalogueClock).for("update"));
   return new Date(Math.max(Date.now(), clock.stamp.getTime() + 1));
 }
