@@ -1,6 +1,6 @@
 import { formatCount, formatNumber } from "../format/numbers";
 import { formatList } from "../format/text";
-import { formatWatts, formatWeight, type UnitSystem } from "../format/units";
+import { convertWeight, formatWatts, formatWeight, getWeightUnit, type UnitSystem } from "../format/units";
 import { formatAddressRange, UNIVERSE_SIZE } from "./address";
 import type { CatalogueChange, ComparedField } from "./fixtureSnapshot";
 import { MAX_PARTNER_COUNT } from "./intersections";
@@ -49,6 +49,12 @@ export function formatRowRanges(row: PlanRow): string[] {
 /** "950 W", "11.4 kW". */
 export function formatTotalPower(powerW: number | null): string {
   return powerW !== null && powerW >= 10_000 ? `${formatNumber(powerW / 1000, 1)} kW` : formatWatts(powerW);
+}
+
+/** "39.2 kg", "867 kg". */
+export function formatTotalWeight(weightKg: number | null, unitSystem: UnitSystem): string {
+  if (weightKg === null || weightKg < 100) return formatWeight(weightKg, unitSystem);
+  return `${formatNumber(convertWeight(weightKg, unitSystem))} ${getWeightUnit(unitSystem)}`;
 }
 
 export function formatAmps(amps: number): string {

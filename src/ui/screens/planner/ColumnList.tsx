@@ -8,6 +8,8 @@ interface ColumnListProps<Item> extends Pick<FlashListProps<Item>, "data" | "key
   readonly renderItem: (item: Item, index: number) => ReactElement;
   readonly header?: ReactNode;
   readonly footer?: ReactNode;
+  /** More than one column fills the whole width. */
+  readonly columnCount?: number;
   readonly ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -16,10 +18,12 @@ export function ColumnList<Item>({
   renderItem,
   header,
   footer,
+  columnCount = 1,
   ...list
 }: ColumnListProps<Item>): ReactElement {
+  const isGrid = columnCount > 1;
   const renderCell = (content: ReactNode): ReactElement => (
-    <View style={[layoutStyles.readableColumn, styles.cell]}>{content}</View>
+    <View style={isGrid ? styles.gridCell : [layoutStyles.readableColumn, styles.cell]}>{content}</View>
   );
   return (
     <FlashList
@@ -27,7 +31,8 @@ export function ColumnList<Item>({
       // A list without controls must still scroll from a keyboard.
       tabIndex={0}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
+      numColumns={columnCount}
+      contentContainerStyle={isGrid ? styles.gridContent : styles.content}
       renderItem={({ item, index }) => renderCell(renderItem(item, index))}
       ListHeaderComponent={header ? renderCell(header) : null}
       ListFooterComponent={footer ? renderCell(footer) : null}
@@ -37,5 +42,7 @@ export function ColumnList<Item>({
 
 const styles = StyleSheet.create({
   content: { paddingVertical: spacing.md },
+  gridContent: { padding: spacing.sm },
+  gridCell: { padding: spacing.xs },
   cell: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
 });

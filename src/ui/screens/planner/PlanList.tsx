@@ -44,7 +44,7 @@ export function PlanList({ plans, selectedId, header, onSelect, onShowMenu }: Pl
             {plan.name}
           </AppText>
           <AppText variant="caption" tone="textSecondary">
-            {summary} · {format(new Date(plan.updatedAt), "d MMM yyyy")}
+            {summary} · {format(new Date(plan.updatedAt), "d\u00A0MMM\u00A0yyyy")}
           </AppText>
           {errorSummary && <WarningLine message={errorSummary} />}
           {unitCount > 0 && (

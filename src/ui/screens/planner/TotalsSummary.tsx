@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { describeUnlistedFigures, formatTotalPower } from "../../../domain/dmx/planLabels";
+import { describeUnlistedFigures, formatTotalPower, formatTotalWeight } from "../../../domain/dmx/planLabels";
 import type { PlanTotals } from "../../../domain/dmx/planTotals";
 import { formatNumber } from "../../../domain/format/numbers";
-import { formatWeight, type UnitSystem } from "../../../domain/format/units";
+import type { UnitSystem } from "../../../domain/format/units";
 import { AppText } from "../../components/AppText";
 import { useUnitSystem } from "../../hooks/useUnitSystem";
 import { type Figure, FigureGrid } from "./FigureGrid";
@@ -12,7 +12,7 @@ export function listTotalFigures(totals: PlanTotals, unitSystem: UnitSystem): Fi
     { label: "Channels", value: formatNumber(totals.channelCount) },
     { label: "Universes", value: formatNumber(totals.universeCount) },
     { label: "Power", value: formatTotalPower(totals.powerW.total) },
-    { label: "Weight", value: formatWeight(totals.weightKg.total, unitSystem) },
+    { label: "Weight", value: formatTotalWeight(totals.weightKg.total, unitSystem) },
   ];
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { countChannels, formatAddressRange, UNIVERSE_SIZE } from "../../../../domain/dmx/address";
 import type { PlanRow } from "../../../../domain/dmx/plan";
 import { analysePlan } from "../../../../domain/dmx/planAnalysis";
@@ -19,6 +19,7 @@ import { WarningLine } from "../WarningLine";
 import { UniverseGrid } from "./UniverseGrid";
 
 const MAX_LEGEND_ROW_COUNT = 12;
+const MIN_CARD_WIDTH = 360;
 
 interface UniverseProps {
   readonly map: UniverseMap;
@@ -79,11 +80,13 @@ function UniverseCard({ map, rows }: UniverseProps): ReactElement {
 }
 
 export function PlanUniversesScreen({ route }: StackScreenProps<"PlanUniverses">): ReactElement {
+  const maxColumnCount = Math.floor(useWindowDimensions().width / MIN_CARD_WIDTH);
   return (
     <PlanLoader planId={route.params.planId}>
       {({ name, rows }) => (
         <Page title="Universes" subtitle={name}>
           <ColumnList
+            columnCount={Math.max(1, Math.min(maxColumnCount, analysePlan(rows).totals.universeCount))}
             data={analysePlan(rows).universeMaps}
             keyExtractor={(map) => String(map.universe)}
             renderItem={(map) => <UniverseCard map={map} rows={rows} />}
