@@ -1,4 +1,5 @@
-import type { Channel } from "../catalogue/fixture";
+import type { Channel, ValueRange } from "../catalogue/fixture";
+import { memoise } from "./memoise";
 
 const RESOLUTION_WORDS = /\b(coarse|fine|msb|lsb|(8|16) bit)\b/g;
 
@@ -19,7 +20,7 @@ function normaliseText(text: string): string {
 }
 
 /** Returns a key that is equal for channels with the same function, whatever its spelling. */
-export function getFunctionKey(channel: Channel): string {
+export const getFunctionKey = memoise((channel: Channel): string => {
   const text = normaliseText(channel.function);
   const isFine = channel.resolution === "16bit_fine" || /\b(fine|lsb)\b/.test(text);
   const name = SYNONYMS.reduce(
@@ -27,10 +28,13 @@ export function getFunctionKey(channel: Channel): string {
     normaliseText(text.replace(RESOLUTION_WORDS, "")),
   );
   return isFine ? `${name} fine` : name;
-}
+});
+
+const serialiseValueRanges = memoise((valueRanges: readonly ValueRange[]): string =>
+  valueRanges.map(({ from, to, label }) => `${from}-${to} ${normaliseText(label)}`).join("\n"),
+);
 
 /** Returns a key that is equal for channels with the same value ranges. One range is a plain fader. */
 export function getValueRangesKey({ valueRanges }: Channel): string {
-  if (valueRanges.length < 2) return "";
-  return valueRanges.map(({ from, to, label }) => `${from}-${to} ${normaliseText(label)}`).join("\n");
+  return valueRanges.length < 2 ? "" : serialiseValueRanges(valueRanges);
 }

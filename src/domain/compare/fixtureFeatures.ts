@@ -1,4 +1,5 @@
 import type { Channel, DmxMode, FixtureDetail } from "../catalogue/fixture";
+import { memoise } from "./memoise";
 
 /**
  * What a fixture controls over DMX in at least one mode, as far as its channel names show.
@@ -34,9 +35,9 @@ const EMITTER_CONTROL = /\b(dimmer|strobe|red|green|blue|white)\b/;
 const MOVEMENT = /\b(pan|tilt|[xy] (axis|motor)|(horizontal|vertical) movement)\b/;
 
 /** Returns the words of `channel.function` in lower case, with digits split from letters. */
-function getWords(channel: Channel): string {
-  return (channel.function.toLowerCase().match(/[a-z]+|\d+/g) ?? []).join(" ");
-}
+const getWords = memoise((channel: Channel): string =>
+  (channel.function.toLowerCase().match(/[a-z]+|\d+/g) ?? []).join(" "),
+);
 
 function listControls(mode: DmxMode): string[] {
   return mode.channels.map(getWords).filter((words) => !AUXILIARY.test(words));
@@ -77,7 +78,7 @@ function isFineMovement(channel: Channel): boolean {
   return isFine && MOVEMENT.test(words) && !AUXILIARY.test(words);
 }
 
-export function deriveFeatures({ modes, bodyShape }: FixtureDetail): FixtureFeatures {
+export const deriveFeatures = memoise(({ modes, bodyShape }: FixtureDetail): FixtureFeatures => {
   const controls = [...new Set(modes.flatMap(listControls))];
   const hasControl = (pattern: RegExp, exclusion?: RegExp): boolean =>
     controls.some((words) => pattern.test(words) && !exclusion?.test(words));
@@ -95,4 +96,4 @@ export function deriveFeatures({ modes, bodyShape }: FixtureDetail): FixtureFeat
     hasFraming: hasControl(FRAMING, EMITTER_CONTROL),
     has16BitMovement: modes.some((mode) => mode.channels.some(isFineMovement)),
   };
-}
+});

@@ -35,8 +35,9 @@ export const FixtureIllustration = memo(function FixtureIllustration({
   bodyShape,
   size,
 }: FixtureIllustrationProps): ReactElement {
+  // Without `key`, a Path in a recycled list row keeps its previous transform on iOS.
   return (
-    <Svg width={size} height={size} viewBox={`0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}`} aria-hidden>
+    <Svg key={bodyShape} width={size} height={size} viewBox={`0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}`} aria-hidden>
       {DRAWINGS[bodyShape].map(renderLayer)}
     </Svg>
   );

@@ -13,7 +13,7 @@ export const dipColours = {
 export const dipSizes = {
   slotHeight: 128,
   compactSlotHeight: 84,
-  tabletSlotHeight: 168,
+  tabletSlotHeight: 136,
   leverInset: 3,
 } as const;
 

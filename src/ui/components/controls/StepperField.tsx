@@ -1,13 +1,16 @@
 import { type ReactElement, useState } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
-import { displayFigureStyle } from "../../theme/dipTheme";
+import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
+import { displayFigureStyle, largeFigureStyle } from "../../theme/dipTheme";
 import { colours, spacing, textStyles } from "../../theme/theme";
 import { AppText } from "../AppText";
 import { FieldError } from "../forms/FieldError";
 import { INPUT_APPEARANCE, inputStyles } from "../forms/TextField";
 import { RaisedButton } from "./RaisedButton";
 
-const BUTTON_SIZES = { row: { width: 64, height: 60 }, display: { width: 80, height: 92 } } as const;
+const BUTTON_SIZES = { row: { width: 64, height: 60 }, display: { width: 72, height: 92 } } as const;
+/** Above this font scale a label no longer fits beside the buttons. */
+const MAX_INLINE_FONT_SCALE = 1.2;
+const MAX_DISPLAY_DIGIT_COUNT = 3;
 
 interface StepperFieldProps {
   readonly label: string;
@@ -27,6 +30,7 @@ export function StepperField(props: StepperFieldProps): ReactElement {
   const { label, hint, variant, text, error, onChangeText, onFocus, canStep, onStep } = props;
   const [isFocused, setIsFocused] = useState(false);
   const isDisplay = variant === "display";
+  const isLabelInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE && !isDisplay;
 
   const renderButton = (direction: 1 | -1): ReactElement => (
     <RaisedButton
@@ -43,13 +47,13 @@ export function StepperField(props: StepperFieldProps): ReactElement {
 
   return (
     <View style={[styles.field, isDisplay && styles.centred]}>
-      {isDisplay && (
+      {!isLabelInline && (
         <AppText variant="overline" tone="textSecondary">
           {label}
         </AppText>
       )}
       <View style={[styles.controls, isDisplay && styles.displayControls]}>
-        {!isDisplay && (
+        {isLabelInline && (
           <View style={styles.fill}>
             <AppText variant="strong" maxFontSizeMultiplier={1.3}>
               {label}
@@ -63,7 +67,7 @@ export function StepperField(props: StepperFieldProps): ReactElement {
         <View
           style={[
             inputStyles.frame,
-            isDisplay ? styles.fill : styles.rowFrame,
+            isLabelInline ? styles.rowFrame : styles.fill,
             isFocused && inputStyles.focused,
             error !== undefined && styles.invalid,
           ]}
@@ -74,7 +78,7 @@ export function StepperField(props: StepperFieldProps): ReactElement {
             inputMode="numeric"
             enterKeyHint="done"
             selectTextOnFocus
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={isDisplay ? 1 : MAX_INLINE_FONT_SCALE}
             value={text}
             onChangeText={onChangeText}
             onFocus={() => {
@@ -82,7 +86,12 @@ export function StepperField(props: StepperFieldProps): ReactElement {
               onFocus?.();
             }}
             onBlur={() => setIsFocused(false)}
-            style={[inputStyles.input, styles.input, isDisplay ? styles.displayInput : styles.rowInput]}
+            style={[
+              inputStyles.input,
+              styles.input,
+              isDisplay ? styles.displayInput : styles.rowInput,
+              isDisplay && text.length > MAX_DISPLAY_DIGIT_COUNT && styles.longInput,
+            ]}
           />
         </View>
         {renderButton(1)}
@@ -103,4 +112,5 @@ const styles = StyleSheet.create({
   input: { paddingHorizontal: 0, textAlign: "center", fontFamily: textStyles.figureTitle.fontFamily },
   rowInput: { minHeight: BUTTON_SIZES.row.height - 2, fontSize: textStyles.figureTitle.fontSize },
   displayInput: { minHeight: 104, fontSize: displayFigureStyle.fontSize },
+  longInput: { fontSize: largeFigureStyle.fontSize },
 });

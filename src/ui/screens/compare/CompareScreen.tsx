@@ -19,6 +19,7 @@ import { useServices } from "../../hooks/useServices";
 import { useUnitSystem } from "../../hooks/useUnitSystem";
 import { colours, spacing } from "../../theme/theme";
 import { CompareTable } from "./CompareTable";
+import { getMaxTableWidth } from "./tableLayout";
 import { UnavailableNotices } from "./UnavailableNotices";
 import { type CompareActions, useCompareActions } from "./useCompareActions";
 import { useComparedDetails } from "./useComparedDetails";
@@ -78,7 +79,7 @@ export function CompareScreen(): ReactElement {
         </View>
       }
     >
-      <View style={styles.table}>
+      <View style={[styles.table, { maxWidth: getMaxTableWidth(details.length) }]}>
         <CompareTable comparison={comparison} actions={actions} notices={notices} />
       </View>
     </Page>
@@ -108,7 +109,13 @@ function TooFewFixtures({ fixture, actions }: TooFewFixturesProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  table: { flex: 1, borderBottomWidth: 1, borderBottomColor: colours.inputBorder },
+  table: {
+    flex: 1,
+    width: "100%",
+    alignSelf: "center",
+    borderBottomWidth: 1,
+    borderBottomColor: colours.inputBorder,
+  },
   grow: { flexGrow: 1 },
   // The row has its own padding, so it cancels the bar's.
   toggle: { flex: 1, marginTop: -spacing.md, marginBottom: -spacing.sm, marginHorizontal: -spacing.sm },

@@ -6,7 +6,7 @@ import type { DmxAddress } from "../../../domain/dmx/address";
 import { getUnitRange } from "../../../domain/dmx/planUnits";
 import { AppText } from "../../components/AppText";
 import { StatusMessage } from "../../components/feedback/StatusMessage";
-import { layoutStyles } from "../../components/layout/ScrollContent";
+import { FormScrollView, layoutStyles } from "../../components/layout/ScrollContent";
 import { SplitView } from "../../components/layout/SplitView";
 import { useIsWideLayout } from "../../hooks/useLayout";
 import { spacing } from "../../theme/theme";
@@ -89,6 +89,7 @@ export function LiveCalculator({ header, calculator }: LiveCalculatorProps): Rea
     <View style={[styles.list, layoutStyles.readableColumn]}>
       <FlashList
         data={units}
+        renderScrollComponent={FormScrollView}
         extraData={selection}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -12,6 +12,7 @@ import { RaisedButton } from "../../components/controls/RaisedButton";
 import { SummaryRow } from "../../components/controls/SummaryRow";
 import { StatusMessage } from "../../components/feedback/StatusMessage";
 import { layoutStyles } from "../../components/layout/ScrollContent";
+import { SplitView } from "../../components/layout/SplitView";
 import { useObservable } from "../../hooks/useObservable";
 import { useServices } from "../../hooks/useServices";
 import { spacing } from "../../theme/theme";
@@ -46,8 +47,8 @@ export function LivePlanList({ header, onSelect }: LivePlanListProps): ReactElem
     );
   }
 
-  return (
-    <>
+  const list = (
+    <View style={[styles.list, layoutStyles.readableColumn]}>
       {header}
       {planCount === 0 ? (
         <StatusMessage
@@ -62,22 +63,29 @@ export function LivePlanList({ header, onSelect }: LivePlanListProps): ReactElem
           />
         </StatusMessage>
       ) : (
-        <View style={[styles.list, layoutStyles.readableColumn]}>
-          <FlashList
-            data={plans.listPlans()}
-            keyExtractor={(plan) => plan.id}
-            maintainVisibleContentPosition={{ disabled: true }}
-            ListHeaderComponent={
-              <AppText tone="textSecondary" style={styles.item}>
-                Choose a plan to address one unit at a time.
-              </AppText>
-            }
-            renderItem={({ item }) => renderPlan(item)}
-          />
-        </View>
+        <FlashList
+          data={plans.listPlans()}
+          keyExtractor={(plan) => plan.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={
+            <AppText tone="textSecondary" style={styles.item}>
+              Choose a plan to address one unit at a time.
+            </AppText>
+          }
+          renderItem={({ item }) => renderPlan(item)}
+        />
       )}
-    </>
+    </View>
   );
+  const detail = (
+    <StatusMessage
+      icon="dip-switch"
+      tone="textSecondary"
+      title="No plan open"
+      message="Each unit's address and DIP switches appear here."
+    />
+  );
+  return <SplitView list={list} detail={detail} />;
 }
 
 const styles = StyleSheet.create({
