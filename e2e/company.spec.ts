@@ -1,5 +1,5 @@
 import { getVisibleText, goOffline, goOnline, launchApp, openTab, restartApp } from "./support/app";
-import { downloadBrand, getFixtureRow, pickFixture } from "./support/catalogue";
+import { downloadBrand, getFixtureRow, openFixture, pickFixture } from "./support/catalogue";
 import { expectQuantity, openCompanyTab, openInventory, pressButton, submitPrompt } from "./support/company";
 import { createCompany, createCrew, sendInvite, signInHeadless } from "./support/headlessApp";
 import { createEmailAddress, listMessages } from "./support/signIn";
@@ -83,10 +83,10 @@ test("the only owner can leave after transferring ownership", async ({ page, sta
   await pressButton(page, "Leave company");
   await pressButton(page, /^Technician,/);
   await pressButton(page, "Transfer");
-  await expect(page.getByText("You’re a member")).toBeVisible();
+  await expect(page.getByText("You're a member")).toBeVisible();
   await pressButton(page, "Leave company");
   await pressButton(page, "Leave");
-  await expect(getVisibleText(page, "You’re not in a company yet")).toBeVisible();
+  await expect(getVisibleText(page, "You're not in a company yet")).toBeVisible();
   await member.companies.refresh();
   expect(member.companies.state.getSnapshot().selectedCompany?.members).toMatchObject([{ role: "owner" }]);
 });
@@ -102,6 +102,18 @@ test("a freelancer switches between companies offline", async ({ page, stack }) 
   await page.getByRole("radio", { name: "Own Kit" }).click();
   await pressButton(page, "Inventory");
   await expectQuantity(page, "Sharpy at Garage", 2);
+});
+
+test("a fixture's page adds it to the inventory and shows where the units are", async ({ page, stack }) => {
+  const { member } = await createCrew(stack, STOCK);
+  await openCompanyTab(page, stack, member.email);
+  await openFixture(page, "MAC Aura");
+  await pressButton(page, "Inventory");
+  await page.getByRole("textbox", { name: "Quantity" }).fill("3");
+  await pressButton(page, "Add to inventory");
+  await expect(
+    page.getByRole("button", { name: "In stock at Example Hire, × 15, 15 at Warehouse" }),
+  ).toBeVisible();
 });
 
 test("the company view lists only owned fixtures, with their quantities", async ({ page, stack }) => {

@@ -79,7 +79,7 @@ test("an offline count that loses to a later one gives a notice with both values
   await uploadQuantity(owner, "Warehouse", "MAC Aura", 8);
   await goOnline(page);
   await expect(
-    getVisibleText(page, "Hire Manager’s later count of 8 replaced your count of 5."),
+    getVisibleText(page, "Hire Manager's later count of 8 replaced your count of 5."),
   ).toBeVisible();
   await expectQuantity(page, AURA, 8);
 });

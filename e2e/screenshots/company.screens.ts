@@ -55,7 +55,7 @@ test("company without an account", async ({ page }) => {
 test("a first company", async ({ page, stack }) => {
   const email = createEmailAddress("owner");
   await openCompanyTab(page, stack, email);
-  await captureWithText(page, "company-none", "You’re not in a company yet");
+  await captureWithText(page, "company-none", "You're not in a company yet");
 
   const inviter = await signInHeadless(stack, "Hire Manager");
   await createCompany(inviter, "Example Hire");
@@ -88,7 +88,7 @@ test("an inventory that has not loaded", async ({ page, stack }) => {
   await pressButton(page, "Inventory");
   await captureWithText(page, "inventory-loading", "Loading the inventory…");
   release();
-  await captureWithText(page, "inventory-error", "Couldn’t load the inventory");
+  await captureWithText(page, "inventory-error", "Couldn't load the inventory");
   await goOffline(page);
   await captureWithText(page, "inventory-offline", "Available when online");
 });

@@ -89,6 +89,7 @@ export class InventoryService {
     const replica = this.getReplica(companyId);
     await replica.load();
     await this.channel.enqueueDerived(() => {
+      if (replica.isClosed) throw new Error(`The inventory of company ${companyId} is closed`);
       const plan = getPlan(replica.inventory.view);
       return plan && this.createPendingEdit(companyId, plan);
     });

@@ -5,7 +5,7 @@ import { type Company, isExpired, MAX_COMPANY_NAME_LENGTH } from "./company";
 export const companyNameSchema = z
   .string()
   .trim()
-  .min(1, "Enter the company’s name.")
+  .min(1, "Enter the company's name.")
   .max(MAX_COMPANY_NAME_LENGTH, `Use at most ${MAX_COMPANY_NAME_LENGTH} characters.`);
 
 /** Refuses an address that is already a member, has a valid invite, or is in `queuedEmails`. */

@@ -96,6 +96,13 @@ export class InventoryView {
     })));
   }
 
+  /** The units in `group`, which a search may have filtered. An unfiltered one uses its running total. */
+  countGroupUnits({ location, entries }: LocationGroup): number {
+    const { unitCount, rowCount } = this.getLocationTotals(location.id);
+    if (entries.length === rowCount) return unitCount;
+    return entries.reduce((sum, { key }) => sum + (this.getRow(key)?.quantity ?? 0), 0);
+  }
+
   /** In order of brand and name. */
   listLocationRows(locationId: string): InventoryRow[] {
     return this.getEntries(locationId).flatMap(({ key }) => this.getRow(key) ?? []);

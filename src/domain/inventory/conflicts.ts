@@ -62,10 +62,10 @@ export function describeConflict({ type, winner, loser }: InventoryConflict): st
   const winnerName = getAuthorName(winner.userName);
   if (type === "move_lost") {
     const value = describeValue(winner, winner);
-    return `Your move of ${formatNumber(loser.quantity ?? 0)} was not applied. ${winnerName}’s later ${value} stands.`;
+    return `Your move of ${formatNumber(loser.quantity ?? 0)} was not applied. ${winnerName}'s later ${value} stands.`;
   }
   const [winnerValue, loserValue] = [describeValue(winner, loser), describeValue(loser, winner)];
   return type === "overwrote"
-    ? `Your later ${winnerValue} replaced ${getAuthorName(loser.userName)}’s ${loserValue}.`
-    : `${winnerName}’s later ${winnerValue} replaced your ${loserValue}.`;
+    ? `Your later ${winnerValue} replaced ${getAuthorName(loser.userName)}'s ${loserValue}.`
+    : `${winnerName}'s later ${winnerValue} replaced your ${loserValue}.`;
 }

@@ -1,4 +1,4 @@
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import { formatCsv } from "../export/csv";
 import { html } from "../export/html";
 import { type PrintColumn, renderPrintDocument, renderPrintTable } from "../export/printLayout";

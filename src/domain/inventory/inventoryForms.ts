@@ -5,7 +5,7 @@ import { MAX_LOCATION_NAME_LENGTH, MAX_NOTES_LENGTH, MAX_QUANTITY } from "./inve
 export const locationNameSchema = z
   .string()
   .trim()
-  .min(1, "Enter the location’s name.")
+  .min(1, "Enter the location's name.")
   .max(MAX_LOCATION_NAME_LENGTH, `Use at most ${MAX_LOCATION_NAME_LENGTH} characters.`);
 
 export const locationIdSchema = z.string().min(1, "Choose a location.");

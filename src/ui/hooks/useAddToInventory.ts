@@ -21,7 +21,7 @@ export function useAddToInventory(): (fixture: FixtureSummary, locationId?: stri
 
   async function offerCompany(): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: "You’re not in a company yet",
+      title: "You're not in a company yet",
       message: "Create a company or accept an invite, then add fixtures to its inventory.",
       confirmLabel: "Go to Company",
     });

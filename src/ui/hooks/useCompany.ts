@@ -5,6 +5,9 @@ import type { InventoryView } from "../../domain/inventory/InventoryView";
 import { useObservable } from "./useObservable";
 import { useServices } from "./useServices";
 
+/** How soon a colleague's count appears while the inventory is open. */
+const INVENTORY_POLL_INTERVAL_MS = 5000;
+
 /** Null when signed out or without a company. */
 export function useSelectedCompany(): Company | null {
   return useObservable(useServices().companies.state, ({ selectedCompany }) => selectedCompany);
@@ -27,4 +30,10 @@ export function usePolling(refresh: () => Promise<void>, intervalMs: number): vo
       return () => clearInterval(timer);
     }, [isOnline, refresh, intervalMs]),
   );
+}
+
+export function useInventoryPolling(): void {
+  const { inventory } = useServices();
+  const pullInventory = useCallback(() => inventory.pull(), [inventory]);
+  usePolling(pullInventory, INVENTORY_POLL_INTERVAL_MS);
 }

@@ -1,14 +1,12 @@
 import { useCallback, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { NO_FILTERS } from "../../../domain/search/filters";
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { SEARCH_DEBOUNCE_MS, useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { spacing } from "../../theme/theme";
 import { SearchField } from "../forms/SearchField";
 import { DownloadStatus } from "./DownloadStatus";
 import { FilterChips } from "./FilterChips";
 import { FixtureResults, type FixtureListOptions } from "./FixtureResults";
-
-const SEARCH_DEBOUNCE_MS = 150;
 
 interface FixtureSearchListProps extends FixtureListOptions {
   readonly initialText?: string;

@@ -25,7 +25,7 @@ export function FirstSyncStatus({ subject, hasFailed, onRetry }: FirstSyncStatus
     <StatusMessage
       icon="sync-alert"
       tone="error"
-      title={`Couldn’t load ${subject}`}
+      title={`Couldn't load ${subject}`}
       message="Check your connection and try again."
     >
       <RaisedButton label="Try again" variant="accent" isBusy={retry.isRunning} onPress={retry.run} />

@@ -11,6 +11,9 @@ import { useServices } from "../../hooks/useServices";
 import { colours, spacing } from "../../theme/theme";
 import { useCompanyActions } from "./useCompanyActions";
 
+/** A longer name would take more than two lines of a phone at title size. */
+const MAX_TITLE_LENGTH = 36;
+
 /** The company's name and totals, and the way to the user's other companies. */
 export function CompanyCard({ company }: { readonly company: Company }): ReactElement {
   const { switchCompany } = useCompanyActions();
@@ -20,12 +23,12 @@ export function CompanyCard({ company }: { readonly company: Company }): ReactEl
     Models: useInventory((view) => view.getOwnedFixtureIds().size),
     Locations: useInventory((view) => view.getLocations().length),
   };
-  const role = company.role === "owner" ? "You’re an owner" : "You’re a member";
+  const role = company.role === "owner" ? "You're an owner" : "You're a member";
   return (
     <Card>
       <View style={styles.line}>
         <View style={styles.fill}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant={company.name.length > MAX_TITLE_LENGTH ? "heading" : "title"}>
             {company.name}
           </AppText>
           <AppText variant="caption" tone="textSecondary">

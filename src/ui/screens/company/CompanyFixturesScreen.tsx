@@ -26,7 +26,7 @@ export function CompanyFixturesScreen({
             <StatusMessage
               icon="spotlight-beam"
               title="No fixtures in stock"
-              message="The fixtures in the company’s inventory appear here, with their quantities."
+              message="The fixtures in the company's inventory appear here, with their quantities."
             >
               <RaisedButton
                 label="Open the inventory"

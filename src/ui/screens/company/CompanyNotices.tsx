@@ -58,7 +58,7 @@ function InvitationCard({
   const { confirmAction } = useDialogs();
   const accept = useAction(() => invites.accept(id), COMPANY_ERROR_MESSAGES);
   const decline = useAction(async () => {
-    const message = `You’ll need a new invite to join ${companyName}.`;
+    const message = `You'll need a new invite to join ${companyName}.`;
     if (
       await confirmAction({
         title: "Decline this invite?",

@@ -32,6 +32,7 @@ export function CompanyScreen(): ReactElement {
 
 function NoCompany(): ReactElement {
   const email = useObservable(useServices().session, ({ user }) => user?.email);
+  const isInvited = useObservable(useServices().companies.state, ({ invitations }) => invitations.length > 0);
   const { createCompany } = useCompanyActions();
   const refreshControl = usePullToRefresh();
   return (
@@ -39,10 +40,15 @@ function NoCompany(): ReactElement {
       <CompanyNotices />
       <StatusMessage
         icon="account-group-outline"
-        title="You’re not in a company yet"
+        title="You're not in a company yet"
         message={`Create one to share an inventory with your crew, or ask an owner to invite ${email}.`}
       >
-        <RaisedButton label="Create company" icon="plus" variant="accent" onPress={createCompany} />
+        <RaisedButton
+          label="Create company"
+          icon="plus"
+          variant={isInvited ? "primary" : "accent"}
+          onPress={createCompany}
+        />
       </StatusMessage>
     </ScrollContent>
   );

@@ -1,4 +1,4 @@
-import { formatDistanceStrict } from "date-fns";
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import type { ReactElement } from "react";
 import { COMPANY_ERROR_MESSAGES } from "../../../app/company/companyErrors";
 import type { QueuedInvite } from "../../../app/company/InviteService";

@@ -88,10 +88,10 @@ export function useCompanyActions(): CompanyActions {
   async function leaveCompany(company: Company): Promise<void> {
     if (isLastOwner(company, companies.state.getSnapshot().userId ?? "")) return offerTransfer(company);
     const unsentNote =
-      writeQueue.getUnsentCount() > 0 ? " Changes to it that can’t be uploaded will be lost." : "";
+      writeQueue.getUnsentCount() > 0 ? " Changes to it that can't be uploaded will be lost." : "";
     const isConfirmed = await confirmAction({
       title: `Leave ${company.name}?`,
-      message: `Its inventory will be removed from this device, and you’ll need a new invite to return.${unsentNote}`,
+      message: `Its inventory will be removed from this device, and you'll need a new invite to return.${unsentNote}`,
       confirmLabel: "Leave",
       isDestructive: true,
     });
@@ -102,7 +102,7 @@ export function useCompanyActions(): CompanyActions {
     const units = formatCount(inventory.state.getSnapshot().view.getTotals().unitCount, "unit");
     const isConfirmed = await confirmAction({
       title: `Delete ${name}?`,
-      message: `Its inventory of ${units}, its locations and its history will be deleted for ${formatCount(members.length, "member")}. This can’t be undone.`,
+      message: `Its inventory of ${units}, its locations and its history will be deleted for ${formatCount(members.length, "member")}. This can't be undone.`,
       confirmLabel: "Delete company",
       isDestructive: true,
     });

@@ -30,7 +30,7 @@ export function useMemberActions(): MemberActions {
   async function removeMember(company: Company, { userId, displayName }: Member): Promise<void> {
     const isConfirmed = await confirmAction({
       title: `Remove ${displayName}?`,
-      message: `They lose access to ${company.name} at once. Counts that they haven’t uploaded will be lost.`,
+      message: `They lose access to ${company.name} at once. Counts that they haven't uploaded will be lost.`,
       confirmLabel: "Remove",
       isDestructive: true,
     });

@@ -1,8 +1,7 @@
-import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatCount } from "../../../domain/format/numbers";
 import { type LocationGroup, searchGroups } from "../../../domain/inventory/grouping";
-import type { InventoryView } from "../../../domain/inventory/InventoryView";
 import { AppText } from "../../components/AppText";
 import { Chip } from "../../components/controls/Chip";
 import { RaisedButton } from "../../components/controls/RaisedButton";
@@ -10,6 +9,7 @@ import { StatusMessage } from "../../components/feedback/StatusMessage";
 import { SearchField } from "../../components/forms/SearchField";
 import { useLocationDialogs } from "../../editors/useLocationDialogs";
 import { useInventory } from "../../hooks/useCompany";
+import { SEARCH_DEBOUNCE_MS, useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useDialogs } from "../../hooks/useDialogs";
 import { spacing } from "../../theme/theme";
 import { InventoryList } from "./InventoryList";
@@ -29,7 +29,7 @@ export function InventoryBrowser(props: InventoryBrowserProps): ReactElement {
   const { chooseOption } = useDialogs();
   const { listLocationOptions } = useLocationDialogs();
   const [typedText, setTypedText] = useState("");
-  const searchText = useDeferredValue(typedText);
+  const searchText = useDebouncedValue(typedText, SEARCH_DEBOUNCE_MS);
   const allGroups = useInventory((view) => view.getGroups());
   const location = useInventory((view) => view.getLocation(locationId ?? ""));
   const groups = useMemo(
@@ -53,22 +53,20 @@ export function InventoryBrowser(props: InventoryBrowserProps): ReactElement {
 
   return (
     <>
+      <InventoryNotices />
       <View style={styles.controls}>
-        <InventoryNotices />
-        <View>
-          <SearchField label="Search the inventory" value={typedText} onChange={setTypedText} />
-          <View style={styles.filters}>
-            <View style={styles.chip}>
-              <Chip
-                label={location?.name ?? "All locations"}
-                accessibilityLabel={location ? `${location.name}. Show all locations` : "Filter by location"}
-                isSelected={location !== undefined}
-                trailingIcon={location ? "close" : "chevron-down"}
-                onPress={location ? () => onLocationChange(undefined) : chooseLocation}
-              />
-            </View>
-            <ListTotal groups={groups} />
+        <SearchField label="Search the inventory" value={typedText} onChange={setTypedText} />
+        <View style={styles.filters}>
+          <View style={styles.chip}>
+            <Chip
+              label={location?.name ?? "All locations"}
+              accessibilityLabel={location ? `${location.name}. Show all locations` : "Filter by location"}
+              isSelected={location !== undefined}
+              trailingIcon={location ? "close" : "chevron-down"}
+              onPress={location ? () => onLocationChange(undefined) : chooseLocation}
+            />
           </View>
+          <ListTotal groups={groups} />
         </View>
       </View>
       {groups.length > 0 ? (
@@ -92,16 +90,9 @@ export function InventoryBrowser(props: InventoryBrowserProps): ReactElement {
   );
 }
 
-/** An unfiltered group uses its running total, so its rows are not visited. */
-function countGroupUnits(view: InventoryView, { location, entries }: LocationGroup): number {
-  const { unitCount, rowCount } = view.getLocationTotals(location.id);
-  if (entries.length === rowCount) return unitCount;
-  return entries.reduce((sum, { key }) => sum + (view.getRow(key)?.quantity ?? 0), 0);
-}
-
 function ListTotal({ groups }: { readonly groups: readonly LocationGroup[] }): ReactElement {
   const unitCount = useInventory((view) =>
-    groups.reduce((sum, group) => sum + countGroupUnits(view, group), 0),
+    groups.reduce((sum, group) => sum + view.countGroupUnits(group), 0),
   );
   return (
     <AppText variant="captionStrong" tone="textSecondary">
@@ -111,7 +102,7 @@ function ListTotal({ groups }: { readonly groups: readonly LocationGroup[] }): R
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.md },
+  controls: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
   filters: {
     flexDirection: "row",
     alignItems: "center",

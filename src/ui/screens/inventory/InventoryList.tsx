@@ -70,10 +70,9 @@ export function InventoryList({ groups, selectedRowKey, onSelect }: InventoryLis
   );
 }
 
-function LocationHeader({ group: { location, entries } }: { readonly group: LocationGroup }): ReactElement {
-  const { unitCount, rowCount } = useInventory((view) => view.getLocationTotals(location.id));
-  const isFiltered = entries.length < rowCount;
-  const total = rowCount === 0 ? "Empty" : formatCount(unitCount, "unit");
+function LocationHeader({ group }: { readonly group: LocationGroup }): ReactElement {
+  const { location, entries } = group;
+  const unitCount = useInventory((view) => view.countGroupUnits(group));
   return (
     <View style={styles.header}>
       <Icon name="map-marker" size="md" tone="accent" />
@@ -82,7 +81,7 @@ function LocationHeader({ group: { location, entries } }: { readonly group: Loca
       </AppText>
       {location.pendingSync && <PendingBadge />}
       <AppText variant="figureCaption" tone="textSecondary" style={styles.total}>
-        {isFiltered ? formatCount(entries.length, "match", "matches") : total}
+        {entries.length === 0 ? "Empty" : formatCount(unitCount, "unit")}
       </AppText>
     </View>
   );

@@ -1,11 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { getAuthorName } from "../../../domain/inventory/conflicts";
 import type { InventoryRow } from "../../../domain/inventory/inventory";
 import { AppText } from "../../components/AppText";
-import { FixtureLocationRows } from "../../components/company/FixtureLocationRows";
 import { InventoryThumbnail } from "../../components/company/InventoryThumbnail";
 import { OwnedQuantityBadge } from "../../components/company/OwnedQuantityBadge";
 import { PendingBadge } from "../../components/company/PendingBadge";
@@ -19,6 +18,7 @@ import { ScrollContent } from "../../components/layout/ScrollContent";
 import { SectionHeading } from "../../components/layout/SectionHeading";
 import { useInventory } from "../../hooks/useCompany";
 import { colours, sizes, spacing } from "../../theme/theme";
+import { FixtureLocationRows } from "./FixtureLocationRows";
 import { QuantityStepper } from "./QuantityStepper";
 import { useRowActions } from "./useRowActions";
 
@@ -72,7 +72,7 @@ export function InventoryRowDetail(props: InventoryRowDetailProps): ReactElement
   );
   return (
     <Page title={fixture.name} subtitle={fixture.brandName} isPane={isPane} footer={footer}>
-      <ScrollContent contentContainerStyle={styles.content}>
+      <ScrollContent contentContainerStyle={[styles.content, isPane && styles.paneContent]}>
         <CountCard row={row} />
         <SummaryRow
           icon="note-text-outline"
@@ -135,7 +135,7 @@ function CountCard({ row }: { readonly row: InventoryRow }): ReactElement {
   const locationName = useInventory((view) => view.getLocation(row.locationId)?.name ?? "");
   return (
     <Card style={styles.card}>
-      <View style={styles.identity}>
+      <View style={[styles.half, styles.identity]}>
         <InventoryThumbnail
           fixture={row.fixture}
           size={1.5 * sizes.touchTarget}
@@ -153,17 +153,29 @@ function CountCard({ row }: { readonly row: InventoryRow }): ReactElement {
           </AppText>
         </View>
       </View>
-      <QuantityStepper isLarge row={row} rowName={`${row.fixture.name} here`} />
-      <AppText variant="caption" tone="textSecondary" style={styles.lastUpdate}>
-        {describeLastUpdate(row)}
-      </AppText>
+      <View style={[styles.half, styles.count]}>
+        <QuantityStepper isLarge row={row} rowName={`${row.fixture.name} here`} />
+        <AppText variant="caption" tone="textSecondary" style={styles.lastUpdate}>
+          {describeLastUpdate(row)}
+        </AppText>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm },
-  card: { gap: spacing.md, padding: spacing.lg },
+  paneContent: { maxWidth: "100%" },
+  card: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: spacing.lg,
+    padding: spacing.lg,
+  },
+  // The halves sit side by side where both fit.
+  half: { flexGrow: 1, flexBasis: 5 * sizes.touchTarget },
+  count: { gap: spacing.md },
   identity: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   names: { flex: 1 },
   overline: { minHeight: spacing.xl, flexDirection: "row", alignItems: "center", gap: spacing.sm },

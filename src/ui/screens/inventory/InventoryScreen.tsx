@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useCallback, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import type { Company } from "../../../domain/company/company";
 import { CompanyGuard } from "../../components/company/CompanyGuard";
 import { FirstSyncStatus } from "../../components/company/FirstSyncStatus";
@@ -9,31 +9,22 @@ import { StatusMessage } from "../../components/feedback/StatusMessage";
 import { SyncStatusButton } from "../../components/feedback/SyncStatusButton";
 import { ActionBar, actionBarStyles } from "../../components/layout/ActionBar";
 import { Page } from "../../components/layout/Page";
-import { layoutStyles } from "../../components/layout/ScrollContent";
 import { SplitView } from "../../components/layout/SplitView";
 import { useAddToInventory } from "../../hooks/useAddToInventory";
-import { useInventory, usePolling } from "../../hooks/useCompany";
+import { useInventory, useInventoryPolling } from "../../hooks/useCompany";
 import { useFixturePicker } from "../../hooks/useFixturePicker";
 import { useIsWideLayout } from "../../hooks/useLayout";
 import { useObservable } from "../../hooks/useObservable";
 import { useServices } from "../../hooks/useServices";
 import type { StackScreenProps } from "../../navigation/routes";
-import { spacing } from "../../theme/theme";
 import { InventoryBrowser } from "./InventoryBrowser";
 import { InventoryHeaderActions } from "./InventoryHeaderActions";
 import { InventoryNotices } from "./InventoryNotices";
 import { InventoryRowDetail } from "./InventoryRowDetail";
 
-/** How soon a colleague's count appears while the inventory is open. */
-const POLL_INTERVAL_MS = 5000;
-
 export function InventoryScreen({ route }: StackScreenProps<"Inventory">): ReactElement {
   const { companyId, locationId } = route.params;
-  const { inventory } = useServices();
-  usePolling(
-    useCallback(() => inventory.pull(), [inventory]),
-    POLL_INTERVAL_MS,
-  );
+  useInventoryPolling();
   return (
     <CompanyGuard companyId={companyId} title="Inventory">
       {(company) => (
@@ -64,19 +55,23 @@ function InventoryContent({ company, initialLocationId }: InventoryContentProps)
   const status = useObservable(inventory.state, (state) => state.status);
   const isEmpty = useInventory((view) => view.getTotals().rowCount === 0);
   const [locationId, setLocationId] = useState(initialLocationId);
-  const [chosenRowKey, setChosenRowKey] = useState("");
-  // The detail pane shows the first row until another is chosen, and after the chosen one is deleted.
-  const paneRowKey = useInventory((view) => {
-    if (!isWide) return null;
-    if (view.getRow(chosenRowKey)) return chosenRowKey;
+  const [chosenRowKey, setChosenRowKey] = useState<string | null>(null);
+  const firstRowKey = useInventory((view) => {
     const groups = view.getGroups().filter(({ location }) => location.id === (locationId ?? location.id));
     return groups.find(({ entries }) => entries.length > 0)?.entries[0]?.key ?? null;
   });
+  // The choice is kept, so that a colleague's change never puts another row under the pane's + and −.
+  if (isWide && chosenRowKey === null && firstRowKey !== null) setChosenRowKey(firstRowKey);
   const selectRow = useCallback(
     (rowKey: string) =>
       isWide ? setChosenRowKey(rowKey) : navigation.navigate("InventoryRow", { companyId, rowKey }),
     [isWide, navigation, companyId],
   );
+
+  function filterByLocation(chosenId: string | undefined): void {
+    setLocationId(chosenId);
+    if (chosenId !== undefined) setChosenRowKey(null);
+  }
 
   async function addFixture(): Promise<void> {
     const summary = await pickFixtureSummary({ title: "Add to inventory" });
@@ -95,9 +90,7 @@ function InventoryContent({ company, initialLocationId }: InventoryContentProps)
   if (isEmpty) {
     return (
       <>
-        <View style={[layoutStyles.readableColumn, styles.notices]}>
-          <InventoryNotices />
-        </View>
+        <InventoryNotices />
         <StatusMessage
           icon="warehouse"
           title="No stock yet"
@@ -119,8 +112,8 @@ function InventoryContent({ company, initialLocationId }: InventoryContentProps)
         <>
           <InventoryBrowser
             locationId={locationId}
-            onLocationChange={setLocationId}
-            selectedRowKey={paneRowKey}
+            onLocationChange={filterByLocation}
+            selectedRowKey={isWide ? chosenRowKey : null}
             onSelect={selectRow}
           />
           <ActionBar>
@@ -138,7 +131,7 @@ function InventoryContent({ company, initialLocationId }: InventoryContentProps)
         </>
       }
       detail={
-        paneRowKey === null ? (
+        chosenRowKey === null ? (
           <StatusMessage
             icon="map-marker-outline"
             title="Nothing at this location"
@@ -148,7 +141,8 @@ function InventoryContent({ company, initialLocationId }: InventoryContentProps)
           <InventoryRowDetail
             isPane
             companyId={companyId}
-            rowKey={paneRowKey}
+            rowKey={chosenRowKey}
+            onDelete={() => setChosenRowKey(null)}
             onRowChange={setChosenRowKey}
           />
         )
@@ -156,5 +150,3 @@ function InventoryContent({ company, initialLocationId }: InventoryContentProps)
     />
   );
 }
-
-const styles = StyleSheet.create({ notices: { gap: spacing.sm, padding: spacing.md } });

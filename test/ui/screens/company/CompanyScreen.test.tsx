@@ -58,7 +58,7 @@ test("a confirmed deletion leaves the user without a company", async () => {
   await user.press(
     within(await screen.findByLabelText("Delete Test Hire?")).getByRole("button", { name: "Delete company" }),
   );
-  expect(await screen.findByText("You’re not in a company yet")).toBeOnTheScreen();
+  expect(await screen.findByText("You're not in a company yet")).toBeOnTheScreen();
 });
 
 test("inviting a member's address is refused beside the field", async () => {
@@ -100,7 +100,7 @@ test("a removed member leaves the list", async () => {
   await press("Member, member@example.com, Member");
   await press("Remove from company");
   await press("Remove");
-  expect(await screen.findByText("You’re an owner · 1 person")).toBeOnTheScreen();
+  expect(await screen.findByText("You're an owner · 1 person")).toBeOnTheScreen();
 });
 
 test("declining an invitation joins nothing", async () => {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import {
   type CompanyApp,
   COMPANY_ID,
@@ -57,6 +57,14 @@ describe("the list", () => {
     await press(/^Spot at Warehouse,/);
     expect(await findButton("Add one Spot here")).toBeOnTheScreen();
     expect(await findButton("Add one Wash at Van")).toBeOnTheScreen();
+  });
+
+  test("on a tablet a row that a colleague deletes is not replaced by another under the stepper", async () => {
+    const { serverInventory, reconnect } = await openScreen("Inventory", { width: 1180 });
+    await findButton("Add one Wash here");
+    serverInventory.setRow("Van", "Wash", null);
+    await act(reconnect);
+    expect(await screen.findByText("No longer at this location")).toBeOnTheScreen();
   });
 
   test("dismissing a conflict shows the next one", async () => {

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { formatCount } from "../../../domain/format/numbers";
 import type { InventoryRow } from "../../../domain/inventory/inventory";
 import { useInventory } from "../../hooks/useCompany";
-import { SummaryRow } from "../controls/SummaryRow";
+import { SummaryRow } from "../../components/controls/SummaryRow";
 
 interface FixtureLocationRowsProps {
   /** Rows of one fixture. */
