@@ -1,12 +1,15 @@
 import type { Brand, BrandSizes, CatalogueChanges } from "../domain/catalogue/CatalogueIndex";
 import type { FixtureDetail, FixtureSummary } from "../domain/catalogue/fixture";
 import type { SearchFilters } from "../domain/search/filters";
+import { yieldToEventLoop } from "../domain/yieldToEventLoop";
 import type { ApiClient } from "./ApiClient";
 import { hasErrorCode } from "./ApiError";
 import { assembleFixtures, extractSummary, type CataloguePage } from "./cataloguePage";
 
 /** Lets the largest brand finish on a crowded venue's network. */
 const DOWNLOAD_TIMEOUT_MS = 90_000;
+/** Parsing more channels than this fills a task, so they are joined in the next one. */
+const LARGE_BRAND_CHANNEL_COUNT = 1_000;
 /** The most that the server returns. */
 const MAX_SEARCH_RESULT_COUNT = 500;
 
@@ -32,9 +35,10 @@ async function ignoreErrorCode<T>(code: string, request: Promise<T>): Promise<T 
   }
 }
 
-function readDownload(page: CataloguePage | null): FixtureDownload | null {
+async function readDownload(page: CataloguePage | null): Promise<FixtureDownload | null> {
   const brand = page?.brands[0];
   if (!page || !brand || brand.deleted) return null;
+  if (page.channels.length > LARGE_BRAND_CHANNEL_COUNT) await yieldToEventLoop();
   return { brandUpdatedAt: brand.updatedAt, fixtures: assembleFixtures(page) };
 }
 

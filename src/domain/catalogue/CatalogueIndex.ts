@@ -1,10 +1,11 @@
 import { groupBy } from "../groupBy";
 import { createSearchEntry, type SearchEntry } from "../search/searchKey";
 import { normaliseText } from "../search/words";
+import { yieldToEventLoop } from "../yieldToEventLoop";
 import type { FixtureSummary } from "./fixture";
 
 /** Search keys are computed for this many fixtures between two turns of the event loop. */
-const ENTRIES_PER_TASK = 500;
+const ENTRIES_PER_TASK = 150;
 
 export interface Brand {
   readonly id: string;
@@ -83,6 +84,7 @@ export class CatalogueIndex {
       ({ summary }) => summary.brandId,
     );
     const changedFixtures = groupBy(changes.fixtures, ({ brandId }) => brandId);
+    await yieldToEventLoop();
 
     const entryGroups: (readonly SearchEntry[])[] = [];
     let computedCount = 0;
@@ -98,7 +100,7 @@ export class CatalogueIndex {
         ...(changedFixtures.get(brand.id) ?? []),
       ]) {
         entries.push(createSearchEntry({ ...summary, brandName: brand.name }, brand.aliases));
-        if (++computedCount % ENTRIES_PER_TASK === 0) await new Promise((resolve) => setTimeout(resolve, 0));
+        if (++computedCount % ENTRIES_PER_TASK === 0) await yieldToEventLoop();
       }
       entryGroups.push(sortByText(entries, ({ text, nameStart, nameEnd }) => text.slice(nameStart, nameEnd)));
     }

@@ -13,7 +13,7 @@ import { decodeFixture, encodeFixture } from "./fixtureCodec";
 /** Opening a fixture parses one shard, so its cost does not depend on the size of the catalogue or brand. */
 const FIXTURES_PER_SHARD = 8;
 /** Each write returns to the event loop, which keeps the screen responsive during a large brand. */
-const SHARDS_PER_WRITE = 6;
+const SHARDS_PER_WRITE = 4;
 
 const bundleSchema = z.object({
   id: z.string(),

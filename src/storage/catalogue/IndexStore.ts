@@ -3,6 +3,7 @@ import { CatalogueIndex } from "../../domain/catalogue/CatalogueIndex";
 import { BODY_SHAPES, FIXTURE_TYPES, type BodyShape, type FixtureType } from "../../domain/catalogue/fixture";
 import type { SearchEntry } from "../../domain/search/searchKey";
 import { ObservableState } from "../../domain/state/ObservableState";
+import { yieldToEventLoop } from "../../domain/yieldToEventLoop";
 import type { DocumentFormat } from "../documentCodec";
 import type { DocumentStorage } from "../DocumentStorage";
 
@@ -69,7 +70,13 @@ function encodeIndex({ cursor, brands, entries }: CatalogueIndex): StoredIndex {
   const brandIndexesById = new Map(brands.map(({ id }, brandIndex) => [id, brandIndex]));
   return {
     cursor,
-    brands: brands.map((brand) => brandSchema.parse(brand)),
+    brands: brands.map(({ id, name, aliases, fixtureCount, updatedAt }) => ({
+      id,
+      name,
+      aliases,
+      fixtureCount,
+      updatedAt,
+    })),
     rows: entries.map(({ summary, text, boundaries, nameStart, nameEnd }) => [
       summary.id,
       brandIndexesById.get(summary.brandId)!,
@@ -127,6 +134,7 @@ export class IndexStore {
   }
 
   async saveIndex(index: CatalogueIndex): Promise<void> {
+    await yieldToEventLoop();
     await this.documents.writeDocuments(INDEX_FORMAT, [[INDEX_KEY, encodeIndex(index)]]);
     this.state.setSnapshot(index);
   }

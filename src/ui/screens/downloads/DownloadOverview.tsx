@@ -25,26 +25,39 @@ function describeManuals(listedBrands: DownloadOverviewProps["listedBrands"]): s
   return byteCount ? `${formatBytes(byteCount)} for all brands. ${explanation}` : explanation;
 }
 
+/** A component of its own, because it changes with every brand that a download finishes. */
+function SizeEstimate({ listedBrands }: Pick<DownloadOverviewProps, "listedBrands">): ReactElement {
+  const { catalogue, downloads, sync } = useServices();
+  const isOnline = useObservable(sync.isOnline);
+  const estimate = useObservable(catalogue.state, ({ storedBrands }) => {
+    const byteCount = listedBrands
+      ?.filter(({ id }) => !storedBrands.has(id))
+      .reduce((sum, brand) => sum + downloads.getDownloadByteCount(brand), 0);
+    return byteCount ? `About ${formatBytes(byteCount)}, photos included` : null;
+  });
+  return (
+    <AppText variant="caption" tone="textSecondary" style={styles.estimate}>
+      {isOnline ? estimate : "You're offline. Connect to download more."}
+    </AppText>
+  );
+}
+
 /** The controls for the catalogue as a whole. */
 export function DownloadOverview({
   hasTwoColumns,
   brands,
   listedBrands,
 }: DownloadOverviewProps): ReactElement {
-  const { catalogue, downloads, sync } = useServices();
-  const isOnline = useObservable(sync.isOnline);
+  const { catalogue, downloads } = useServices();
   const { includesManuals, isEverything } = useObservable(downloads.settings);
-  const { storedBrands } = useObservable(catalogue.state);
+  const hasAllBrands = useObservable(catalogue.state, ({ storedBrands }) =>
+    brands.every(({ id }) => storedBrands.has(id)),
+  );
   const isDownloading = useObservable(
     downloads.state,
     (state) => state.status === "downloading" && state.isEverything,
   );
   const setIncludesManuals = useAction((value: boolean) => downloads.setIncludesManuals(value));
-
-  const isMissing = ({ id }: Brand): boolean => !storedBrands.has(id);
-  const remainingByteCount = listedBrands
-    ?.filter(isMissing)
-    .reduce((sum, brand) => sum + downloads.getDownloadByteCount(brand), 0);
 
   return (
     <View style={[styles.overview, hasTwoColumns && styles.columns]}>
@@ -52,7 +65,7 @@ export function DownloadOverview({
         <StorageCard brands={brands} />
       </View>
       <View style={[styles.controls, hasTwoColumns && styles.column]}>
-        {isEverything && !brands.some(isMissing) ? (
+        {isEverything && hasAllBrands ? (
           <Notice
             kind="success"
             title="Everything is downloaded"
@@ -67,12 +80,7 @@ export function DownloadOverview({
               isBusy={isDownloading}
               onPress={() => void downloads.downloadEverything()}
             />
-            <AppText variant="caption" tone="textSecondary" style={styles.estimate}>
-              {!isOnline && "You're offline. Connect to download more."}
-              {isOnline &&
-                remainingByteCount !== undefined &&
-                `About ${formatBytes(remainingByteCount)}, photos included`}
-            </AppText>
+            <SizeEstimate listedBrands={listedBrands} />
           </View>
         )}
         <SwitchRow
