@@ -9,7 +9,7 @@ import { selectConflicts, selectHistory, selectItems, selectLocations } from "./
 import type { InventoryConflict, InventoryPage, Location } from "./inventorySchemas.js";
 import { inventoryHistory, inventoryItems, locations } from "./inventoryTables.js";
 
-export const INVENTORY_PAGE_SIZE = 2_000;
+export const INVENTORY_PAGE_SIZE = 1_000;
 
 /** The actor's values that someone else replaced without having seen them. */
 async function selectOverwrittenValues(

@@ -1,4 +1,6 @@
-import { differenceInMinutes, format, isSameDay } from "date-fns";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { format } from "date-fns/format";
+import { isSameDay } from "date-fns/isSameDay";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { getAuthorName } from "../../../domain/inventory/conflicts";

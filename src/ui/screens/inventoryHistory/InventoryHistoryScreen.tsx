@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import { type ReactElement, useEffect, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { InventoryHistoryFeed } from "../../../app/inventory/InventoryHistoryFeed";

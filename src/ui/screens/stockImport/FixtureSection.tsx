@@ -68,14 +68,27 @@ function FixtureName({ fixture, rows, choice, onChoose }: FixtureNameProps): Rea
     if (summary) onChoose(toInventoryFixture(summary));
   }
 
-  if (choice !== null) {
-    const isSkipped = choice === "skip";
+  if (choice === "skip") {
     return (
       <SummaryRow
-        icon={isSkipped ? "minus-circle-outline" : "check-circle-outline"}
-        tone={isSkipped ? "textSecondary" : "success"}
-        label={isSkipped ? label : `${choice.brandName} ${choice.name}`}
-        description={isSkipped ? "Skipped" : `“${label}” in the file`}
+        icon="minus-circle-outline"
+        tone="textSecondary"
+        label={label}
+        description="Skipped"
+        value={units}
+        onPress={() => onChoose(null)}
+      />
+    );
+  }
+  if (choice !== null) {
+    const name = `${choice.brandName} ${choice.name}`;
+    const description = name === label ? formatRowNumbers(rows) : `“${label}” in the file`;
+    return (
+      <SummaryRow
+        icon="check-circle-outline"
+        tone="success"
+        label={name}
+        description={description}
         value={units}
         onPress={() => onChoose(null)}
       />
