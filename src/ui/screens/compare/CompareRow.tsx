@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
   },
   labelAbove: { paddingLeft: spacing.md },
   labelText: { flexShrink: 1 },
-  crowdedValue: { fontSize: fontSizes.sm, lineHeight: 18 },
+  crowdedValue: { paddingRight: spacing.sm, fontSize: fontSizes.sm, lineHeight: 18 },
 });
