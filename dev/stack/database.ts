@@ -11,7 +11,7 @@ function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-function replaceDatabaseName(databaseUrl: string, name: string): string {
+export function replaceDatabaseName(databaseUrl: string, name: string): string {
   return Object.assign(new URL(databaseUrl), { pathname: name }).href;
 }
 
@@ -34,14 +34,25 @@ function runMaintenanceQuery(databaseUrl: string, text: string, values?: unknown
   return runQuery(replaceDatabaseName(databaseUrl, "postgres"), text, values);
 }
 
-export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
-  const name = getDatabaseName(databaseUrl);
+export async function hasDatabase(databaseUrl: string): Promise<boolean> {
   const { rowCount } = await runMaintenanceQuery(
     databaseUrl,
     "select 1 from pg_database where datname = $1",
-    [name],
+    [getDatabaseName(databaseUrl)],
   );
-  if (rowCount === 0) await runMaintenanceQuery(databaseUrl, `create database ${escapeIdentifier(name)}`);
+  return rowCount === 1;
+}
+
+export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  if (await hasDatabase(databaseUrl)) return;
+  await runMaintenanceQuery(databaseUrl, `create database ${escapeIdentifier(getDatabaseName(databaseUrl))}`);
+}
+
+export async function renameDatabase(databaseUrl: string, name: string): Promise<void> {
+  await runMaintenanceQuery(
+    databaseUrl,
+    `alter database ${escapeIdentifier(getDatabaseName(databaseUrl))} rename to ${escapeIdentifier(name)}`,
+  );
 }
 
 /** Creates an empty database, or a copy of `templateUrl`'s, beside DATABASE_URL's. Resolves to its URL. */
