@@ -23,7 +23,7 @@ export function useDialogs(): Dialogs {
       chooseOption: <T,>(choice: OptionChoice<T>) =>
         showDialog<T>((close) => <OptionDialog {...choice} onClose={close} />),
       promptValue: <T,>(prompt: Prompt<T>) =>
-        showDialog<T>((close) => <PromptDialog {...prompt} showDialog={showDialog} onClose={close} />),
+        showDialog<T>((close) => <PromptDialog {...prompt} onClose={close} />),
     }),
     [showDialog],
   );

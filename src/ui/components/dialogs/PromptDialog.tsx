@@ -5,10 +5,7 @@ import { z } from "zod";
 import { describeError, type ErrorMessages } from "../feedback/describeError";
 import { FormTextField } from "../forms/FormTextField";
 import type { TextFieldProps } from "../forms/TextField";
-import { DISCARD_CONFIRMATION, ConfirmDialog } from "./ConfirmDialog";
-import { Dialog } from "./Dialog";
-import { DialogActions } from "./DialogActions";
-import type { ShowDialog } from "./DialogProvider";
+import { FormDialog } from "./FormDialog";
 
 export interface Prompt<T> {
   readonly title: string;
@@ -23,22 +20,11 @@ export interface Prompt<T> {
 }
 
 interface PromptDialogProps<T> extends Prompt<T> {
-  readonly showDialog: ShowDialog;
   readonly onClose: (value: T | null) => void;
 }
 
 export function PromptDialog<T>(props: PromptDialogProps<T>): ReactElement {
-  const {
-    title,
-    field,
-    initialText = "",
-    schema,
-    confirmLabel,
-    onSubmit,
-    errorMessages,
-    showDialog,
-    onClose,
-  } = props;
+  const { title, field, initialText = "", schema, confirmLabel, onSubmit, errorMessages, onClose } = props;
   const formSchema = z.object({ text: schema }) as z.ZodType<{ text: T }, { text: string }>;
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(formSchema),
@@ -55,25 +41,14 @@ export function PromptDialog<T>(props: PromptDialogProps<T>): ReactElement {
     }
   });
 
-  async function requestDismissal(): Promise<void> {
-    const canClose =
-      !isDirty ||
-      (await showDialog<boolean>((close) => <ConfirmDialog {...DISCARD_CONFIRMATION} onClose={close} />));
-    if (canClose) onClose(null);
-  }
-
   return (
-    <Dialog
+    <FormDialog
       title={title}
-      onDismiss={requestDismissal}
-      actions={
-        <DialogActions
-          confirmLabel={confirmLabel}
-          isBusy={isSubmitting}
-          onConfirm={submitText}
-          onCancel={() => onClose(null)}
-        />
-      }
+      confirmLabel={confirmLabel}
+      isDirty={isDirty}
+      isBusy={isSubmitting}
+      onSubmit={submitText}
+      onCancel={() => onClose(null)}
     >
       <FormTextField
         autoFocus
@@ -84,6 +59,6 @@ export function PromptDialog<T>(props: PromptDialogProps<T>): ReactElement {
         name="text"
         onSubmitEditing={() => !isSubmitting && void submitText()}
       />
-    </Dialog>
+    </FormDialog>
   );
 }

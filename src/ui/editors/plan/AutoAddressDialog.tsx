@@ -8,10 +8,10 @@ import { describeAutoAddress } from "../../../domain/dmx/planLabels";
 import { AppText } from "../../components/AppText";
 import { describeError } from "../../components/feedback/describeError";
 import { Notice } from "../../components/feedback/Notice";
+import { FormDialog } from "../../components/dialogs/FormDialog";
 import { FormTextField } from "../../components/forms/FormTextField";
 import { useServices } from "../../hooks/useServices";
 import { FieldRow } from "./FieldRow";
-import { FormDialog } from "./FormDialog";
 
 interface AutoAddressDialogProps {
   readonly plan: Plan;

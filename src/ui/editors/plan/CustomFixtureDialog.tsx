@@ -4,10 +4,10 @@ import { useForm } from "react-hook-form";
 import type { FixtureSnapshot } from "../../../domain/dmx/plan";
 import { createCustomFixtureFormSchema, toCustomFixtureFormValues } from "../../../domain/dmx/planForms";
 import { getWeightUnit } from "../../../domain/format/units";
+import { FormDialog } from "../../components/dialogs/FormDialog";
 import { FormTextField } from "../../components/forms/FormTextField";
 import { useUnitSystem } from "../../hooks/useUnitSystem";
 import { FieldRow } from "./FieldRow";
-import { FormDialog } from "./FormDialog";
 
 interface CustomFixtureDialogProps {
   readonly initialFixture?: FixtureSnapshot;

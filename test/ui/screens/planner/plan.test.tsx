@@ -118,3 +118,14 @@ test("plans that fail to load can be retried", async () => {
 
   expect(await screen.findByText("Plan your first rig")).toBeVisible();
 });
+
+test("closing a dialog with typed text asks first", async () => {
+  const { pressButton, fillField } = await renderPlan([]);
+  await pressButton("Add fixtures");
+  await pressButton(/^Custom fixture/);
+
+  await fillField("Name", "Hazer");
+  await pressButton("Close");
+
+  expect(await screen.findByText("Discard changes?")).toBeVisible();
+});

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
-import { DISCARD_CONFIRMATION } from "../../components/dialogs/ConfirmDialog";
-import { Dialog } from "../../components/dialogs/Dialog";
-import { DialogActions } from "../../components/dialogs/DialogActions";
-import { useDialogs } from "../../hooks/useDialogs";
+import { useRequiredContext } from "../../hooks/useRequiredContext";
+import { ConfirmDialog, DISCARD_CONFIRMATION } from "./ConfirmDialog";
+import { Dialog } from "./Dialog";
+import { DialogActions } from "./DialogActions";
+import { DialogContext } from "./DialogProvider";
 
 interface FormDialogProps {
   readonly title: string;
@@ -23,10 +24,14 @@ export function FormDialog({
   children,
   ...actions
 }: FormDialogProps): ReactElement {
-  const { confirmAction } = useDialogs();
+  // Not useDialogs, which imports this module through PromptDialog.
+  const showDialog = useRequiredContext(DialogContext, "DialogProvider");
 
   async function requestDismissal(): Promise<void> {
-    if (!isDirty || (await confirmAction(DISCARD_CONFIRMATION))) onCancel();
+    const canClose =
+      !isDirty ||
+      (await showDialog<boolean>((close) => <ConfirmDialog {...DISCARD_CONFIRMATION} onClose={close} />));
+    if (canClose) onCancel();
   }
 
   return (
