@@ -1,7 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 import { createDemoCompany } from "../../dev/demo/createDemoCompany";
 import type { TemporaryStack } from "../../dev/stack/temporaryStack";
-import { openTab } from "./app";
+import { getInventoryRow, openInventory } from "./company";
 import { createEmailAddress, signIn } from "./signIn";
 
 /** Creates a demo company with addresses of its own, signs its owner in, and opens its inventory. */
@@ -9,9 +9,8 @@ export async function openDemoInventory(page: Page, stack: TemporaryStack) {
   const emails = { owner: createEmailAddress("owner"), member: createEmailAddress("member") };
   const companyId = await createDemoCompany(stack, emails);
   await signIn(page, stack, emails.owner);
-  await openTab(page, "Company");
-  await page.getByRole("button", { name: "Inventory", exact: true }).click();
-  await expect(page.getByRole("button", { name: /^MAC Aura at Main warehouse/ })).toBeVisible();
+  await openInventory(page);
+  await expect(getInventoryRow(page, "MAC Aura at Main warehouse")).toBeVisible();
   return { companyId, emails };
 }
 

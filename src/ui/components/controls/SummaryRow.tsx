@@ -71,3 +71,6 @@ const styles = StyleSheet.create({
   labels: { flex: 1 },
   value: { maxWidth: "55%", textAlign: "right" },
 });
+
+/** For a row with other content that sits among summary rows. */
+export const summaryRowStyles = { row: styles.row, pressed: styles.pressed };

@@ -4,9 +4,9 @@ import { formatNumber } from "../../../domain/format/numbers";
 import { MAX_QUANTITY } from "../../../domain/inventory/inventory";
 import { exceedsQuantityLimit, type PlannedRow } from "../../../domain/stockImport/importPlan";
 import { AppText } from "../../components/AppText";
+import { summaryRowStyles } from "../../components/controls/SummaryRow";
 import { Icon } from "../../components/Icon";
 import { useInventory } from "../../hooks/useCompany";
-import { colours, radii, sizes, spacing } from "../../theme/theme";
 import { formatRowNumbers } from "./formatRowNumbers";
 import { ReviewList, type ReviewSectionProps } from "./ReviewList";
 import type { ImportPlan } from "./useImportPlan";
@@ -61,7 +61,7 @@ function ImportRow({ row, isSkipped, onToggle }: ImportRowProps): ReactElement {
       aria-label={[name, formatNumber(quantity), status, details].join(", ")}
       disabled={isOverLimit}
       onPress={onToggle}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={({ pressed }) => [summaryRowStyles.row, pressed && summaryRowStyles.pressed]}
     >
       <Icon
         name={isIncluded ? "checkbox-marked" : "checkbox-blank-outline"}
@@ -86,17 +86,6 @@ function ImportRow({ row, isSkipped, onToggle }: ImportRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.rowHeight,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.card,
-    backgroundColor: colours.surface,
-  },
-  pressed: { backgroundColor: colours.pressed },
   texts: { flex: 1 },
   figures: { alignItems: "flex-end" },
 });
