@@ -6,8 +6,7 @@ import { formatCount } from "../../domain/format/numbers";
 import { createIntegerTextSchema } from "../../domain/forms/numberText";
 import type { InventoryRow } from "../../domain/inventory/inventory";
 import { locationIdSchema } from "../../domain/inventory/inventoryForms";
-import { Dialog } from "../components/dialogs/Dialog";
-import { DialogActions } from "../components/dialogs/DialogActions";
+import { FormDialog } from "../components/dialogs/FormDialog";
 import { describeError } from "../components/feedback/describeError";
 import { FormTextField } from "../components/forms/FormTextField";
 import { useServices } from "../hooks/useServices";
@@ -45,17 +44,13 @@ export function MoveDialog({ row, onClose }: MoveDialogProps): ReactElement {
   });
 
   return (
-    <Dialog
+    <FormDialog
       title={`Move ${row.fixture.name}`}
-      onDismiss={() => onClose(null)}
-      actions={
-        <DialogActions
-          confirmLabel="Move"
-          isBusy={formState.isSubmitting}
-          onConfirm={moveUnits}
-          onCancel={() => onClose(null)}
-        />
-      }
+      confirmLabel="Move"
+      isDirty={formState.isDirty}
+      isBusy={formState.isSubmitting}
+      onSubmit={moveUnits}
+      onCancel={() => onClose(null)}
     >
       <LocationField label="From" locationId={row.locationId} />
       <LocationField
@@ -72,6 +67,6 @@ export function MoveDialog({ row, onClose }: MoveDialogProps): ReactElement {
         inputMode="numeric"
         hint={`${formatCount(row.quantity, "unit")} available`}
       />
-    </Dialog>
+    </FormDialog>
   );
 }

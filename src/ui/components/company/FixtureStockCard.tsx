@@ -7,7 +7,7 @@ import { useDialogs } from "../../hooks/useDialogs";
 import { SummaryRow } from "../controls/SummaryRow";
 
 /** More would push the channel table down the page. */
-const MAX_NAMED_LOCATION_COUNT = 4;
+const MAX_NAMED_LOCATION_COUNT = 3;
 
 /** Where the selected company's units of a fixture are. Renders nothing when it has no rows. */
 export function FixtureStockCard({ fixtureId }: { readonly fixtureId: string }): ReactElement | null {
@@ -25,7 +25,7 @@ export function FixtureStockCard({ fixtureId }: { readonly fixtureId: string }):
     .sort((first, second) => second.quantity - first.quantity);
   const phrases = holdings
     .slice(0, MAX_NAMED_LOCATION_COUNT)
-    .map(({ locationName, quantity }) => `${formatNumber(quantity)}\u00a0at ${locationName}`);
+    .map(({ locationName, quantity }) => `${formatNumber(quantity)} at ${locationName}`);
   if (holdings.length > phrases.length)
     phrases.push(formatCount(holdings.length - phrases.length, "more location"));
 
@@ -46,7 +46,7 @@ export function FixtureStockCard({ fixtureId }: { readonly fixtureId: string }):
       icon="warehouse"
       tone="success"
       label={title}
-      description={phrases.join(" · ")}
+      description={phrases.join("\n")}
       value={`× ${formatNumber(sumQuantities(rows))}`}
       valueTone="success"
       onPress={openRow}

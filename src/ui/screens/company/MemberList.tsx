@@ -3,11 +3,12 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { type Company, type Member, ROLE_LABELS } from "../../../domain/company/company";
 import { AppText } from "../../components/AppText";
 import { Badge } from "../../components/Badge";
+import { summaryRowStyles } from "../../components/controls/SummaryRow";
 import { Icon } from "../../components/Icon";
 import { SectionHeading } from "../../components/layout/SectionHeading";
 import { useObservable } from "../../hooks/useObservable";
 import { useServices } from "../../hooks/useServices";
-import { buttonColours, colours, iconSizes, radii, sizes, spacing } from "../../theme/theme";
+import { buttonColours, iconSizes, radii } from "../../theme/theme";
 import { useMemberActions } from "./useMemberActions";
 
 export function MemberList({ company }: { readonly company: Company }): ReactElement {
@@ -66,13 +67,13 @@ function MemberRow({ member: { displayName, email, role }, isSelf, onPress }: Me
       <Badge label={ROLE_LABELS[role]} tone={role === "owner" ? "accent" : "textSecondary"} />
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={summaryRowStyles.row}>{content}</View>;
   return (
     <Pressable
       role="button"
       aria-label={`${name}, ${email}, ${ROLE_LABELS[role]}`}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={({ pressed }) => [summaryRowStyles.row, pressed && summaryRowStyles.pressed]}
     >
       {content}
       <Icon name="dots-vertical" size="md" tone="textSecondary" />
@@ -81,17 +82,6 @@ function MemberRow({ member: { displayName, email, role }, isSelf, onPress }: Me
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.rowHeight,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.card,
-    backgroundColor: colours.surface,
-  },
-  pressed: { backgroundColor: colours.pressed },
   avatar: {
     width: iconSizes.xl,
     height: iconSizes.xl,
@@ -101,5 +91,5 @@ const styles = StyleSheet.create({
     backgroundColor: buttonColours.primary.fill,
   },
   ownerAvatar: { backgroundColor: buttonColours.utility.fill },
-  names: { flex: 1, paddingLeft: spacing.xs },
+  names: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useCallback, useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { Company } from "../../../domain/company/company";
 import { CompanyGuard } from "../../components/company/CompanyGuard";
 import { FirstSyncStatus } from "../../components/company/FirstSyncStatus";
@@ -9,6 +9,7 @@ import { StatusMessage } from "../../components/feedback/StatusMessage";
 import { SyncStatusButton } from "../../components/feedback/SyncStatusButton";
 import { ActionBar, actionBarStyles } from "../../components/layout/ActionBar";
 import { Page } from "../../components/layout/Page";
+import { layoutStyles } from "../../components/layout/ScrollContent";
 import { SplitView } from "../../components/layout/SplitView";
 import { useAddToInventory } from "../../hooks/useAddToInventory";
 import { useInventory, useInventoryPolling } from "../../hooks/useCompany";
@@ -110,12 +111,14 @@ function InventoryContent({ company, initialLocationId }: InventoryContentProps)
     <SplitView
       list={
         <>
-          <InventoryBrowser
-            locationId={locationId}
-            onLocationChange={filterByLocation}
-            selectedRowKey={isWide ? chosenRowKey : null}
-            onSelect={selectRow}
-          />
+          <View style={[layoutStyles.readableColumn, styles.browser]}>
+            <InventoryBrowser
+              locationId={locationId}
+              onLocationChange={filterByLocation}
+              selectedRowKey={isWide ? chosenRowKey : null}
+              onSelect={selectRow}
+            />
+          </View>
           <ActionBar>
             <View style={actionBarStyles.button}>
               <SyncStatusButton />
@@ -150,3 +153,5 @@ function InventoryContent({ company, initialLocationId }: InventoryContentProps)
     />
   );
 }
+
+const styles = StyleSheet.create({ browser: { flex: 1 } });
