@@ -66,6 +66,10 @@ module.exports = defineConfig([
   {
     files: ["index.ts", "src/**"],
     rules: {
+      "no-restricted-imports": [
+        "error",
+        { name: "date-fns", message: "Import date-fns/<function>. Metro would load the whole library." },
+      ],
       "import/no-restricted-paths": [
         "error",
         {

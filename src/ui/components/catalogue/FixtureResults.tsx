@@ -14,6 +14,7 @@ import { spacing } from "../../theme/theme";
 import { AppText } from "../AppText";
 import { RaisedButton } from "../controls/RaisedButton";
 import { LoadingMessage, StatusMessage } from "../feedback/StatusMessage";
+import { AboveKeyboard } from "../layout/AboveKeyboard";
 import { DownloadPrompt } from "./DownloadPrompt";
 import { FixtureRow } from "./FixtureRow";
 
@@ -51,13 +52,17 @@ export const FixtureResults = memo(function FixtureResults(props: FixtureResults
 
   if (fixtures.length === 0) {
     return (
-      <StatusMessage
-        icon="magnify-close"
-        title="No fixtures match"
-        message={isFiltered ? "Try fewer filters or fewer words." : "Check the spelling or try fewer words."}
-      >
-        <RaisedButton label="Clear filters" onPress={onClear} />
-      </StatusMessage>
+      <AboveKeyboard>
+        <StatusMessage
+          icon="magnify-close"
+          title="No fixtures match"
+          message={
+            isFiltered ? "Try fewer filters or fewer words." : "Check the spelling or try fewer words."
+          }
+        >
+          <RaisedButton label="Clear filters" onPress={onClear} />
+        </StatusMessage>
+      </AboveKeyboard>
     );
   }
 

@@ -7,6 +7,7 @@ import { searchBrands } from "../../../domain/search/searchBrands";
 import { BrandListingMessage, NoBrandsMessage } from "../../components/catalogue/BrandListMessages";
 import { DownloadStatus } from "../../components/catalogue/DownloadStatus";
 import { SearchField } from "../../components/forms/SearchField";
+import { AboveKeyboard } from "../../components/layout/AboveKeyboard";
 import { SectionHeading } from "../../components/layout/SectionHeading";
 import { useBrandListing, useKnownBrands } from "../../hooks/useBrandListing";
 import { useIsTablet } from "../../hooks/useLayout";
@@ -65,7 +66,9 @@ export function BrandsScreen(): ReactElement {
       </View>
       <View style={styles.fill}>
         {rows.length === 0 ? (
-          <NoBrandsMessage onClear={() => setText("")} />
+          <AboveKeyboard>
+            <NoBrandsMessage onClear={() => setText("")} />
+          </AboveKeyboard>
         ) : (
           <FlashList
             ref={listRef}

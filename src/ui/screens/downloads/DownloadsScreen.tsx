@@ -8,6 +8,7 @@ import { DownloadStatus } from "../../components/catalogue/DownloadStatus";
 import { IconButton } from "../../components/controls/IconButton";
 import { SearchField } from "../../components/forms/SearchField";
 import { Page } from "../../components/layout/Page";
+import { FormScrollView } from "../../components/layout/ScrollContent";
 import { SectionHeading } from "../../components/layout/SectionHeading";
 import { SplitView } from "../../components/layout/SplitView";
 import { useAction } from "../../hooks/useAction";
@@ -80,7 +81,7 @@ function DownloadList({ brands, listedBrands }: DownloadListProps): ReactElement
       }
       ListEmptyComponent={<NoBrandsMessage onClear={() => setText("")} />}
       contentContainerStyle={styles.list}
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={FormScrollView}
       maintainVisibleContentPosition={{ disabled: true }}
     />
   );
