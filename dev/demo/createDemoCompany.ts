@@ -7,9 +7,9 @@ import { signInThroughApi, type StackUrls } from "./signInThroughApi";
 export const DEMO_EMAILS = { owner: "owner@example.com", member: "member@example.com" };
 export const DEMO_STOCK_PATH = path.join(__dirname, "stock.csv");
 
-async function importStock(owner: ApiClient, companyId: string): Promise<void> {
+/** Imports the rows of the CSV `text` whose fixture the server matches. */
+export async function importStock(owner: ApiClient, companyId: string, text: string): Promise<void> {
   const params = { path: { companyId } };
-  const text = await readFile(DEMO_STOCK_PATH, "utf8");
   const preview = await owner.send((http) =>
     http.POST("/companies/{companyId}/inventory/import/preview", {
       params,
@@ -59,6 +59,6 @@ async function createCompany(stack: StackUrls, owner: ApiClient, memberEmail: st
   );
   await member.send((http) => http.POST("/invites/{inviteId}/accept", { params: { path: { inviteId } } }));
   await member.send((http) => http.POST("/auth/signout"));
-  await importStock(owner, companyId);
+  await importStock(owner, companyId, await readFile(DEMO_STOCK_PATH, "utf8"));
   return companyId;
 }

@@ -8,6 +8,7 @@ import { startPreviewServer } from "./previewServer";
 
 export interface TemporaryStack {
   readonly apiUrl: string;
+  readonly apiPid?: number;
   readonly previewUrl: string;
   readonly inboxUrl: string;
   readonly databaseUrl: string;
@@ -26,6 +27,7 @@ export async function startTemporaryStack(templateUrl: string): Promise<Temporar
   const preview = await startPreviewServer({ apiUrl: api.url });
   return {
     apiUrl: api.url,
+    apiPid: api.pid,
     previewUrl: preview.url,
     inboxUrl: inbox.url,
     databaseUrl,
