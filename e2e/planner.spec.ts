@@ -103,7 +103,7 @@ test("a quantity of 1,000 is refused beside its field, and the plan is unchanged
   await fillFields(page, { Quantity: "1000" });
   await getButton(page, "Save").click();
 
-  await expect(getVisibleText(page, "Enter a whole number from 1 to 999")).toBeVisible();
+  await expect(getVisibleText(page, "Enter a whole number from 1 to 999.")).toBeVisible();
   await restartApp(page);
   await openPlan(page, "Test plan");
   await expect(getButton(page, /^4 × Test fixture/)).toBeVisible();

@@ -38,7 +38,7 @@ test("a fresh install without the server", async ({ page }) => {
   await indexRequest;
   await captureWhenVisible(page, "Loading brands…", "brands-loading");
   await (await routePromise).abort();
-  await captureWhenVisible(page, "Can't load the brands", "brands-error");
+  await captureWhenVisible(page, "Couldn't load the brands", "brands-error");
   await goOffline(page);
   await captureWhenVisible(page, "Connect to see the brands", "brands-offline");
   await openTab(page, "Fixtures");

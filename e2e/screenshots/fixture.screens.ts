@@ -1,7 +1,13 @@
 import { getVisibleText, goBack, goOffline, launchApp, openTab } from "../support/app";
 import { captureScreen } from "../support/captureScreen";
 import { downloadBrand, getFixtureRow, openFixture } from "../support/catalogue";
-import { addFavourite, closeFixture, getChannelRow, setStartAddress, syncNow } from "../support/fixtureDetail";
+import {
+  addFavourite,
+  closeFixture,
+  getChannelRow,
+  setStartAddress,
+  syncNow,
+} from "../support/fixtureDetail";
 import { attachSample } from "../support/media";
 import { expect, test } from "../support/test";
 
@@ -29,7 +35,7 @@ test("fixture detail", async ({ page }) => {
 
   await page.route("**/api/catalogue/fixtures/*", () => undefined);
   await openFixture(page, "MAC 101");
-  await expect(getVisibleText(page, "Opening fixture…")).toBeVisible();
+  await expect(getVisibleText(page, "Opening the fixture…")).toBeVisible();
   await captureScreen(page, "fixture-loading");
   await closeFixture(page);
 
@@ -83,7 +89,14 @@ test.describe("with editors' changes", () => {
     await captureScreen(page, "favourites-empty");
     await openTab(page, "Recents");
     await captureScreen(page, "recents-empty");
-    for (const name of ["MAC 101", "Sharpy", "ColorSource PAR", "MAC Viper AirFX", "Mega Hex Par", "MAC Aura"]) {
+    for (const name of [
+      "MAC 101",
+      "Sharpy",
+      "ColorSource PAR",
+      "MAC Viper AirFX",
+      "Mega Hex Par",
+      "MAC Aura",
+    ]) {
       await addFavourite(page, name);
     }
     await stack.runBackOffice(["unpublish", "Martin MAC 101"]);

@@ -58,7 +58,7 @@ test("Live with saved plans", async ({ page }) => {
   await captureScreen(page, "live-plan-unit");
   if (!isWide(page)) await getButton(page, "All units").click();
   await captureScreen(page, "live-plan-all-units");
-  await getButton(page, /Fixture 105/).hover();
+  await getButton(page, /#105/).hover();
   await page.mouse.wheel(0, 5000);
   await getButton(page, new RegExp(`^${LONG_NAME}`)).click();
   await captureScreen(page, "live-plan-overlap");

@@ -34,7 +34,7 @@ export async function expectQuantity(
 }
 
 /** Runs `action` on the row's detail, and ends on the list. */
-export async function inspectRow(page: Page, rowName: string, action: () => Promise<unknown>) {
+async function inspectRow(page: Page, rowName: string, action: () => Promise<unknown>) {
   await getInventoryRow(page, rowName).click();
   await action();
   await expect(page.getByRole("button", { name: "Edit", exact: true })).toBeVisible();

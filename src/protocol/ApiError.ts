@@ -35,10 +35,6 @@ export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.response?.code === code;
 }
 
-export function hasErrorStatus(error: unknown, status: number): boolean {
-  return error instanceof ApiError && error.response?.status === status;
-}
-
 /** The error code when `error` means that the same request can never succeed. A 401 ends with the next sign-in. */
 export function getRefusalCode(error: unknown): string | null {
   if (!(error instanceof ApiError) || error.kind !== "refused" || error.response?.status === 401) return null;

@@ -6,9 +6,8 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { createServices, type Services } from "../app/createServices";
 import type { DeviceAdapters } from "../device/adapters";
 import { AppFrame } from "./AppFrame";
-import { RaisedButton } from "./components/controls/RaisedButton";
+import { FailureMessage } from "./components/feedback/FailureMessage";
 import { ScreenErrorBoundary } from "./components/feedback/ScreenErrorBoundary";
-import { StatusMessage } from "./components/feedback/StatusMessage";
 import { FONT_ASSETS } from "./theme/fontAssets";
 import { colours } from "./theme/theme";
 
@@ -54,14 +53,12 @@ export function RigbookApp({ device, onLaunched }: RigbookAppProps): ReactElemen
         {launch.status === "ready" && <AppFrame services={launch.services} />}
       </ScreenErrorBoundary>
       {launch.status === "failed" && (
-        <StatusMessage
+        <FailureMessage
           icon="database-alert-outline"
-          tone="error"
           title="Rigbook couldn't read its storage"
           message="Nothing has been changed or removed. Try again, or restart the device."
-        >
-          <RaisedButton label="Try again" variant="accent" onPress={() => setLaunch({ status: "loading" })} />
-        </StatusMessage>
+          onRetry={() => setLaunch({ status: "loading" })}
+        />
       )}
     </SafeAreaProvider>
   );

@@ -6,7 +6,7 @@ import type { ChangeFavourites, Favourite, FavouriteRecord } from "./favouriteSc
 import { RevisionLog } from "./RevisionLog.js";
 import type { Page, WriteResult } from "./revisionSchemas.js";
 
-export const FAVOURITE_PAGE_SIZE = 500;
+const FAVOURITE_PAGE_SIZE = 500;
 
 @Injectable()
 export class FavouriteService {

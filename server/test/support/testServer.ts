@@ -10,7 +10,7 @@ import { createLogger } from "../../src/http/logging.js";
 import { createTemporaryDatabase } from "./databases.js";
 
 /** Creates a migrated database and an empty media directory. `environment` points a server at both. */
-export async function createTestStorage() {
+async function createTestStorage() {
   const temporaryDatabase = await createTemporaryDatabase(inject("templateDatabaseName"));
   const mediaDirectory = await mkdtemp(join(tmpdir(), "rigbook-media-"));
   return {

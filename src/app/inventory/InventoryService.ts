@@ -11,7 +11,7 @@ import type { WriteChannel } from "../queue/writeKind";
 import type { WriteQueue } from "../queue/WriteQueue";
 import { InventoryReplica } from "./InventoryReplica";
 
-export const MAX_BATCH_WRITES = 1000;
+const MAX_BATCH_WRITES = 1000;
 
 /** The selected company's inventory. */
 export interface InventoryState {

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { createTextSchema } from "../forms/text";
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const MAX_DISPLAY_NAME_LENGTH = 80;
@@ -15,11 +16,7 @@ export const emailFieldSchema = z
   .max(MAX_EMAIL_LENGTH, `An e-mail address has at most ${MAX_EMAIL_LENGTH} characters.`)
   .check(z.email("Enter an e-mail address like name@example.com."));
 
-export const displayNameFieldSchema = z
-  .string()
-  .trim()
-  .min(1, "Enter your name.")
-  .max(MAX_DISPLAY_NAME_LENGTH, `Use at most ${MAX_DISPLAY_NAME_LENGTH} characters.`);
+export const displayNameFieldSchema = createTextSchema(MAX_DISPLAY_NAME_LENGTH).min(1, "Enter your name.");
 
 /** Returns the digits of typed or pasted text, such as "123 456" or the whole e-mail. */
 export function extractSignInCode(text: string): string {

@@ -1,6 +1,7 @@
 import { groupBy } from "../groupBy";
 import { createSearchEntry, type SearchEntry } from "../search/searchKey";
 import { normaliseText } from "../search/words";
+import { sortByKey } from "../sortByKey";
 import { yieldToEventLoop } from "../yieldToEventLoop";
 import type { FixtureSummary } from "./fixture";
 
@@ -32,15 +33,8 @@ export interface CatalogueChanges {
   readonly removedFixtureIds: readonly string[];
 }
 
-function sortByText<T>(items: readonly T[], getText: (item: T) => string): T[] {
-  return items
-    .map((item) => ({ item, text: getText(item) }))
-    .sort((a, b) => (a.text < b.text ? -1 : Number(a.text > b.text)))
-    .map(({ item }) => item);
-}
-
 export function sortBrands<T extends Brand>(brands: readonly T[]): T[] {
-  return sortByText(brands, ({ name }) => normaliseText(name));
+  return sortByKey(brands, ({ name }) => normaliseText(name));
 }
 
 /** A summary of every fixture in the catalogue, downloaded or not, ordered by brand and then by name. */
@@ -102,7 +96,7 @@ export class CatalogueIndex {
         entries.push(createSearchEntry({ ...summary, brandName: brand.name }, brand.aliases));
         if (++computedCount % ENTRIES_PER_TASK === 0) await yieldToEventLoop();
       }
-      entryGroups.push(sortByText(entries, ({ text, nameStart, nameEnd }) => text.slice(nameStart, nameEnd)));
+      entryGroups.push(sortByKey(entries, ({ text, nameStart, nameEnd }) => text.slice(nameStart, nameEnd)));
     }
     return new CatalogueIndex(changes.cursor, brands, entryGroups.flat());
   }

@@ -1,5 +1,5 @@
 import type { z } from "zod";
-import { UNIVERSE_SIZE } from "../dmx/address";
+import { getLastStartAddress } from "../dmx/unitLayout";
 import { createIntegerTextSchema } from "../forms/numberText";
 import type { Channel, ChannelResolution, DmxMode, ValueRange } from "./fixture";
 
@@ -9,13 +9,8 @@ export const RESOLUTION_LABELS: Readonly<Record<ChannelResolution, string | null
   "16bit_fine": "fine",
 };
 
-/** The highest address at which a unit in `mode` ends within its universe. */
-export function getLastStartAddress(mode: DmxMode): number {
-  return UNIVERSE_SIZE - mode.footprint + 1;
-}
-
 export function createStartAddressSchema(mode: DmxMode): z.ZodType<number, string> {
-  return createIntegerTextSchema(1, getLastStartAddress(mode));
+  return createIntegerTextSchema(1, getLastStartAddress(mode.footprint));
 }
 
 export function getChannelAddress(channel: Channel, startAddress: number): number {

@@ -1,4 +1,4 @@
-import type { FixtureSource, FixtureType } from "./fixture";
+import { type DmxMode, type FixtureSource, type FixtureType } from "./fixture";
 
 export const FIXTURE_TYPE_LABELS: Readonly<Record<FixtureType, string>> = {
   moving_head: "Moving head",
@@ -26,4 +26,9 @@ export function formatFootprints(footprints: readonly number[]): string {
   return footprints.length > MAX_LISTED_FOOTPRINTS
     ? `${footprints[0]}–${footprints[footprints.length - 1]} ch`
     : `${footprints.join(" / ")} ch`;
+}
+
+/** "Standard · 16 ch" */
+export function formatModeLabel({ name, footprint }: Pick<DmxMode, "name" | "footprint">): string {
+  return `${name} · ${formatFootprints([footprint])}`;
 }

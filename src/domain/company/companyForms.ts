@@ -1,12 +1,12 @@
 import { z } from "zod";
 import { emailFieldSchema } from "../account/user";
+import { createTextSchema } from "../forms/text";
 import { type Company, isExpired, MAX_COMPANY_NAME_LENGTH } from "./company";
 
-export const companyNameSchema = z
-  .string()
-  .trim()
-  .min(1, "Enter the company's name.")
-  .max(MAX_COMPANY_NAME_LENGTH, `Use at most ${MAX_COMPANY_NAME_LENGTH} characters.`);
+export const companyNameSchema = createTextSchema(MAX_COMPANY_NAME_LENGTH).min(
+  1,
+  "Enter the company's name.",
+);
 
 /** Refuses an address that is already a member, has a valid invite, or is in `queuedEmails`. */
 export function createInviteEmailSchema(

@@ -1,5 +1,5 @@
 import type { Channel, ValueRange } from "../catalogue/fixture";
-import { memoise } from "./memoise";
+import { memoise } from "../memoise";
 
 const RESOLUTION_WORDS = /\b(coarse|fine|msb|lsb|(8|16) bit)\b/g;
 
@@ -11,7 +11,7 @@ const SYNONYMS: readonly (readonly [RegExp, string])[] = [
   [/^(unused|not used|reserved|empty)$/, "no function"],
 ];
 
-function normaliseText(text: string): string {
+function normaliseLabel(text: string): string {
   return text
     .toLowerCase()
     .replace(/(\d+)/g, " $1 ")
@@ -21,17 +21,17 @@ function normaliseText(text: string): string {
 
 /** Returns a key that is equal for channels with the same function, whatever its spelling. */
 export const getFunctionKey = memoise((channel: Channel): string => {
-  const text = normaliseText(channel.function);
+  const text = normaliseLabel(channel.function);
   const isFine = channel.resolution === "16bit_fine" || /\b(fine|lsb)\b/.test(text);
   const name = SYNONYMS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    normaliseText(text.replace(RESOLUTION_WORDS, "")),
+    normaliseLabel(text.replace(RESOLUTION_WORDS, "")),
   );
   return isFine ? `${name} fine` : name;
 });
 
 const serialiseValueRanges = memoise((valueRanges: readonly ValueRange[]): string =>
-  valueRanges.map(({ from, to, label }) => `${from}-${to} ${normaliseText(label)}`).join("\n"),
+  valueRanges.map(({ from, to, label }) => `${from}-${to} ${normaliseLabel(label)}`).join("\n"),
 );
 
 /** Returns a key that is equal for channels with the same value ranges. One range is a plain fader. */

@@ -60,11 +60,6 @@ export function createComparison(fixtures: readonly FixtureDetail[], options: Co
   };
 }
 
-/** "Standard · 16 ch" */
-export function formatModeLabel(mode: DmxMode): string {
-  return `${mode.name} · ${mode.footprint} ch`;
-}
-
 export function formatSwapQuestion(comparison: Comparison): string {
   return `Can it replace ${comparison.columns[0]?.fixture.name} without repatching?`;
 }

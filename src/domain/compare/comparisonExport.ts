@@ -1,7 +1,8 @@
+import { formatModeLabel } from "../catalogue/labels";
 import { type CsvValue, formatCsv } from "../export/csv";
 import { type Html, html } from "../export/html";
 import { type PrintColumn, renderPrintDocument, renderPrintTable } from "../export/printLayout";
-import { type Comparison, type ComparisonColumn, formatModeLabel, formatSwapQuestion } from "./comparison";
+import { type Comparison, type ComparisonColumn, formatSwapQuestion } from "./comparison";
 import { type ComparisonRow, type ComparisonSection, DIFFERENCE_LABELS } from "./comparisonRows";
 
 const PRINT_STYLES = `

@@ -1,5 +1,5 @@
 import type { Channel, DmxMode, FixtureDetail } from "../catalogue/fixture";
-import { memoise } from "./memoise";
+import { memoise } from "../memoise";
 
 /**
  * What a fixture controls over DMX in at least one mode, as far as its channel names show.

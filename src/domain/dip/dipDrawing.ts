@@ -1,5 +1,5 @@
 import { type DipLayout, isFunctionSwitch, listSwitchNumbers } from "./dipLayout";
-import { describeSwitches, encodeAddress } from "./dipSwitches";
+import { describeSwitches, encodeAddress, TOO_FEW_SWITCHES_LABEL } from "./dipSwitches";
 
 const LEGEND_WIDTH = 16;
 const SLOT_PITCH = 10;
@@ -19,7 +19,7 @@ function drawRectangle(x: number, y: number, height: number): string {
  */
 export function renderDipDrawing(address: number, layout: DipLayout): string {
   const onSwitches = encodeAddress(address, layout);
-  if (onSwitches === null) return `<span class="dip-note">Needs ten address switches</span>`;
+  if (onSwitches === null) return `<span class="dip-note">${TOO_FEW_SWITCHES_LABEL}</span>`;
 
   let slots = "";
   let levers = "";

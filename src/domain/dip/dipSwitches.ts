@@ -59,3 +59,6 @@ export function formatAddressSum(onSwitches: OnSwitches, layout: DipLayout): str
   const address = decodeAddress(onSwitches, layout) ?? 0;
   return layout.countsFromZero ? `(${switchSum}) + 1 = ${address}` : `${switchSum} = ${address}`;
 }
+
+/** Printed in place of the switches when `encodeAddress` returns null. */
+export const TOO_FEW_SWITCHES_LABEL = "Needs ten address switches";

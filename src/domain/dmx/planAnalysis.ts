@@ -1,3 +1,4 @@
+import { memoise } from "../memoise";
 import type { PlanRow } from "./plan";
 import { calculateTotals, type PlanTotals } from "./planTotals";
 import { findDuplicateFixtureNumbers, findOverlaps, type RowConflicts } from "./rowConflicts";
@@ -13,17 +14,11 @@ export interface PlanAnalysis {
   readonly overflowingRows: readonly PlanRow[];
 }
 
-const analysesByRows = new WeakMap<readonly PlanRow[], PlanAnalysis>();
-
 /** Memoised on the identity of `rows`, which are immutable, so all screens of a plan share one result. */
-export function analysePlan(rows: readonly PlanRow[]): PlanAnalysis {
-  const analysis = analysesByRows.get(rows) ?? {
-    totals: calculateTotals(rows),
-    universeMaps: buildUniverseMaps(rows),
-    overlaps: findOverlaps(rows),
-    duplicateNumbers: findDuplicateFixtureNumbers(rows),
-    overflowingRows: rows.filter((row) => !fitsInUniverse(row.startAddress, row.footprint)),
-  };
-  analysesByRows.set(rows, analysis);
-  return analysis;
-}
+export const analysePlan = memoise((rows: readonly PlanRow[]): PlanAnalysis => ({
+  totals: calculateTotals(rows),
+  universeMaps: buildUniverseMaps(rows),
+  overlaps: findOverlaps(rows),
+  duplicateNumbers: findDuplicateFixtureNumbers(rows),
+  overflowingRows: rows.filter((row) => !fitsInUniverse(row.startAddress, row.footprint)),
+}));

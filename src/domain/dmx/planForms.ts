@@ -1,7 +1,9 @@
 import { z } from "zod";
 import { convertWeight, convertWeightToKg, type UnitSystem } from "../format/units";
 import { allowBlankText, createDecimalTextSchema, createIntegerTextSchema } from "../forms/numberText";
-import { MAX_UNIVERSE, UNIVERSE_SIZE } from "./address";
+import { createTextSchema } from "../forms/text";
+import { UNIVERSE_SIZE } from "./address";
+import { addressTextSchema, footprintTextSchema, universeTextSchema } from "./addressForms";
 import {
   type FixtureSnapshot,
   fixtureSnapshotSchema,
@@ -20,16 +22,11 @@ import { fitsInUniverse } from "./unitLayout";
 const MAX_CUSTOM_POWER_W = 100_000;
 const MAX_CUSTOM_WEIGHT = 10_000;
 
-function createTextSchema(maxLength: number): z.ZodString {
-  return z.string().trim().max(maxLength, `Use ${maxLength} characters or fewer`);
-}
-
-const universeTextSchema = createIntegerTextSchema(1, MAX_UNIVERSE);
 const gapTextSchema = allowBlankText(createIntegerTextSchema(0, MAX_GAP_CHANNELS)).transform(
   (gap) => gap ?? 0,
 );
 
-export const planNameSchema = createTextSchema(MAX_PLAN_NAME_LENGTH).min(1, "Enter a name");
+export const planNameSchema = createTextSchema(MAX_PLAN_NAME_LENGTH).min(1, "Enter a name.");
 
 export const autoAddressFormSchema = z.object({
   startUniverse: universeTextSchema,
@@ -47,7 +44,7 @@ export const rowLayoutFormSchema = z.object({
   fixture: fixtureSnapshotSchema,
   quantity: createIntegerTextSchema(1, MAX_ROW_QUANTITY),
   universe: universeTextSchema,
-  startAddress: createIntegerTextSchema(1, UNIVERSE_SIZE),
+  startAddress: addressTextSchema,
   gapChannels: gapTextSchema,
   isSameAddress: z.boolean(),
 });
@@ -60,7 +57,7 @@ export const rowFormSchema = rowLayoutFormSchema
   })
   .refine(({ startAddress, fixture }) => fitsInUniverse(startAddress, fixture.footprint), {
     path: ["startAddress"],
-    message: `The first unit would end past ${UNIVERSE_SIZE}`,
+    message: `The first unit would end past ${UNIVERSE_SIZE}.`,
   })
   .transform(({ fixture, ...fields }) => ({ ...fixture, ...fields }));
 
@@ -95,8 +92,8 @@ export function createCustomFixtureFormSchema(
 ): z.ZodType<FixtureSnapshot, CustomFixtureFormValues> {
   return z
     .object({
-      name: createTextSchema(MAX_SNAPSHOT_TEXT_LENGTH).min(1, "Enter a name"),
-      footprint: createIntegerTextSchema(1, UNIVERSE_SIZE),
+      name: createTextSchema(MAX_SNAPSHOT_TEXT_LENGTH).min(1, "Enter a name."),
+      footprint: footprintTextSchema,
       powerW: allowBlankText(createDecimalTextSchema(MAX_CUSTOM_POWER_W)),
       weight: allowBlankText(createDecimalTextSchema(MAX_CUSTOM_WEIGHT)),
     })

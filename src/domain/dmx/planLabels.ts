@@ -1,3 +1,4 @@
+import { formatModeLabel } from "../catalogue/labels";
 import { formatCount, formatNumber } from "../format/numbers";
 import { formatList } from "../format/text";
 import { convertWeight, formatWatts, formatWeight, getWeightUnit, type UnitSystem } from "../format/units";
@@ -18,7 +19,7 @@ export const OVERFLOW_LABEL = `Ends past ${UNIVERSE_SIZE}`;
 
 /** "Standard · 16 ch", or "Custom · 16 ch". */
 export function formatMode({ modeName, footprint }: FixtureSnapshot): string {
-  return `${modeName || "Custom"} · ${footprint} ch`;
+  return formatModeLabel({ name: modeName || "Custom", footprint });
 }
 
 /** "Sharpy (LX1)"; the position tells rows of one fixture apart. */

@@ -1,3 +1,4 @@
+import { groupBy } from "../groupBy";
 import type { PlanRow } from "./plan";
 import { countRowAddresses, countUnits, listRowAddresses } from "./planUnits";
 
@@ -51,16 +52,10 @@ export function calculateTotals(rows: readonly PlanRow[]): PlanTotals {
 
 /** Groups rows by position, ignoring letter case, in order of first use. Rows without a position come last. */
 export function calculatePositionTotals(rows: readonly PlanRow[]): PositionTotals[] {
-  const groups = new Map<string, { position: string; rows: PlanRow[] }>();
-  for (const row of rows) {
-    const key = row.position.toLowerCase();
-    const group = groups.get(key) ?? { position: row.position, rows: [] };
-    group.rows.push(row);
-    groups.set(key, group);
-  }
+  const groups = groupBy(rows, ({ position }) => position.toLowerCase());
   const totals = [...groups.values()].map((group) => ({
-    position: group.position,
-    ...calculateTotals(group.rows),
+    position: group[0]?.position ?? "",
+    ...calculateTotals(group),
   }));
   return [
     ...totals.filter(({ position }) => position !== ""),

@@ -1,6 +1,6 @@
 import { type AddressRange, type DmxAddress, UNIVERSE_SIZE } from "./address";
 import type { PlanRow } from "./plan";
-import { layOutUnits } from "./unitLayout";
+import { getEndAddress, layOutUnits } from "./unitLayout";
 
 /** The fields of a row that determine its addresses. */
 export type RowLayout = Pick<
@@ -36,7 +36,7 @@ export function listRowAddresses(row: RowLayout): DmxAddress[] {
 
 /** Returns the channels of a unit. The range of a first unit that does not fit is clamped to 512. */
 export function getUnitRange({ universe, address }: DmxAddress, footprint: number): AddressRange {
-  return { universe, start: address, end: Math.min(address + footprint - 1, UNIVERSE_SIZE) };
+  return { universe, start: address, end: Math.min(getEndAddress(address, footprint), UNIVERSE_SIZE) };
 }
 
 /** Returns one range for each universe that `row` reaches, from its first channel there to its last. */

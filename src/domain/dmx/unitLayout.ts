@@ -9,8 +9,18 @@ export interface UnitSequence {
   readonly gapChannels?: number;
 }
 
+/** Returns the last channel of a unit at `address`. It exceeds 512 when the unit does not fit. */
+export function getEndAddress(address: number, footprint: number): number {
+  return address + footprint - 1;
+}
+
+/** Returns the highest address at which a unit ends within its universe. */
+export function getLastStartAddress(footprint: number): number {
+  return UNIVERSE_SIZE - footprint + 1;
+}
+
 export function fitsInUniverse(address: number, footprint: number): boolean {
-  return address + footprint - 1 <= UNIVERSE_SIZE;
+  return getEndAddress(address, footprint) <= UNIVERSE_SIZE;
 }
 
 /** Returns `candidate` if a whole unit fits there, otherwise address 1 of the next universe. */
@@ -46,7 +56,7 @@ export function layOutUnits({ start, footprint, count, gapChannels = 0 }: UnitSe
 
 /** For a unit that would end past 512 at `start`, returns the valid address on each side, nearest first. */
 export function findNearestValidAddresses(start: DmxAddress, footprint: number): [DmxAddress, DmxAddress] {
-  const before = { universe: start.universe, address: UNIVERSE_SIZE - footprint + 1 };
+  const before = { universe: start.universe, address: getLastStartAddress(footprint) };
   const after = { universe: start.universe + 1, address: 1 };
   const distanceBefore = start.address - before.address;
   const distanceAfter = toAbsoluteAddress(after) - toAbsoluteAddress(start);

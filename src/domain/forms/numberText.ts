@@ -3,7 +3,7 @@ import { formatNumber } from "../format/numbers";
 
 /** Parses a form field's text as an integer from `min` to `max`. Every failure has the same message. */
 export function createIntegerTextSchema(min: number, max: number): z.ZodType<number, string> {
-  const message = `Enter a whole number from ${formatNumber(min)} to ${formatNumber(max)}`;
+  const message = `Enter a whole number from ${formatNumber(min)} to ${formatNumber(max)}.`;
   return z
     .string()
     .trim()
@@ -19,7 +19,7 @@ export function createIntegerTextSchema(min: number, max: number): z.ZodType<num
  * comma as on many keypads. At most two decimals are accepted, so "1,200" is refused and not read as 1.2.
  */
 export function createDecimalTextSchema(max: number): z.ZodType<number, string> {
-  const message = `Enter a number above 0 and up to ${max}, with at most two decimals`;
+  const message = `Enter a number above 0 and up to ${max}, with at most two decimals.`;
   return z
     .string()
     .trim()

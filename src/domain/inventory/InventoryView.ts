@@ -1,11 +1,6 @@
-import {
-  createListEntry,
-  getSortKey,
-  insertEntry,
-  type ListEntry,
-  type LocationGroup,
-  sortByKey,
-} from "./grouping";
+import { groupBy } from "../groupBy";
+import { sortByKey } from "../sortByKey";
+import { createListEntry, getSortKey, insertEntry, type ListEntry, type LocationGroup } from "./grouping";
 import { getRowKey, type InventoryRow, type StockLocation, sumQuantities } from "./inventory";
 
 export interface StockTotals {
@@ -134,18 +129,10 @@ export class InventoryView {
   }
 
   private getEntries(locationId: string): readonly ListEntry[] {
-    if (this.entriesByLocationId === null) {
-      const entriesByLocationId = new Map<string, ListEntry[]>();
-      for (const entry of sortByKey(
-        [...this.rowsByKey.values()].map(createListEntry),
-        ({ sortKey }) => sortKey,
-      )) {
-        const entries = entriesByLocationId.get(entry.locationId) ?? [];
-        entries.push(entry);
-        entriesByLocationId.set(entry.locationId, entries);
-      }
-      this.entriesByLocationId = entriesByLocationId;
-    }
+    this.entriesByLocationId ??= groupBy(
+      sortByKey([...this.rowsByKey.values()].map(createListEntry), ({ sortKey }) => sortKey),
+      (entry) => entry.locationId,
+    );
     return this.entriesByLocationId.get(locationId) ?? [];
   }
 

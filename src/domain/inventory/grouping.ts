@@ -21,13 +21,6 @@ export function getSortKey(text: string): string {
     .replace(/\d+/g, (digits) => digits.padStart(6, "0"));
 }
 
-export function sortByKey<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
-  return items
-    .map((item) => ({ item, key: getKey(item) }))
-    .sort((first, second) => (first.key < second.key ? -1 : Number(first.key > second.key)))
-    .map(({ item }) => item);
-}
-
 export function createListEntry({ key, locationId, fixture, notes }: InventoryRow): ListEntry {
   const fullName = `${fixture.brandName} ${fixture.name}`;
   const searchText = `${normaliseText(fullName)} ${normaliseText(notes)}`;

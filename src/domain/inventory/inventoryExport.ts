@@ -1,7 +1,7 @@
-import { format } from "date-fns/format";
 import { formatCsv } from "../export/csv";
 import { html } from "../export/html";
 import { type PrintColumn, renderPrintDocument, renderPrintTable } from "../export/printLayout";
+import { formatDateTime } from "../format/dates";
 import { formatCount, formatNumber } from "../format/numbers";
 import type { InventoryRow } from "./inventory";
 import type { InventoryView } from "./InventoryView";
@@ -61,7 +61,7 @@ export function renderInventoryDocument(view: InventoryView, companyName: string
   const summary = `${formatCount(view.getTotals().unitCount, "unit")} at ${formatCount(groups.length, "location")}`;
   return renderPrintDocument({
     title: `${companyName} inventory`,
-    subtitle: `${summary} · ${format(time, "d MMMM yyyy, HH:mm")}`,
+    subtitle: `${summary} · ${formatDateTime(time)}`,
     body: [
       hasPendingRow && html`<p class="note">* Changed on this device and not uploaded yet.</p>`,
       sections,

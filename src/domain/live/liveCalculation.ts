@@ -1,9 +1,11 @@
 import type { z } from "zod";
-import { type DmxAddress, formatAddress, MAX_UNIVERSE, UNIVERSE_SIZE } from "../dmx/address";
+import { type DmxAddress, formatAddress, UNIVERSE_SIZE } from "../dmx/address";
+import { addressTextSchema, footprintTextSchema } from "../dmx/addressForms";
 import { MAX_ROW_QUANTITY } from "../dmx/plan";
 import {
   fitsInUniverse,
   fitUnit,
+  getLastStartAddress,
   getNextFreeAddress,
   getNextUnitAddress,
   layOutUnits,
@@ -30,12 +32,10 @@ export interface LiveCalculation {
 }
 
 export const INITIAL_LIVE_INPUT: LiveInput = { footprint: "16", startAddress: "1", count: "1", universe: 1 };
-export const footprintTextSchema = createIntegerTextSchema(1, UNIVERSE_SIZE);
-export const universeTextSchema = createIntegerTextSchema(1, MAX_UNIVERSE);
 
 const FIELD_SCHEMAS: Readonly<Record<LiveField, z.ZodType<number, string>>> = {
   footprint: footprintTextSchema,
-  startAddress: createIntegerTextSchema(1, UNIVERSE_SIZE),
+  startAddress: addressTextSchema,
   count: createIntegerTextSchema(1, MAX_ROW_QUANTITY),
 };
 
@@ -60,7 +60,7 @@ export function calculateLive(input: LiveInput): LiveCalculation {
 
 function layOutSequence(start: DmxAddress, footprint: number, count: number): LiveCalculation {
   if (!fitsInUniverse(start.address, footprint)) {
-    const lastStart = UNIVERSE_SIZE - footprint + 1;
+    const lastStart = getLastStartAddress(footprint);
     const startAddress = `${footprint} channels would end past ${UNIVERSE_SIZE}. Start at ${lastStart} or lower.`;
     return { errors: { startAddress }, result: null, suggestedStart: fitUnit(start, footprint) };
   }

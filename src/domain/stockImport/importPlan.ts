@@ -25,7 +25,7 @@ export function createInitialChoices({ fixtures, locations }: StockPreview): Imp
 }
 
 /** Leaves out the rows that have no fixture or no location yet. */
-export function planRows(rows: readonly PreviewRow[], choices: ImportChoices): PlannedRow[] {
+export function groupImportRows(rows: readonly PreviewRow[], choices: ImportChoices): PlannedRow[] {
   const groups = new Map<string, Omit<PlannedRow, "quantity"> & { fileRows: PreviewRow[] }>();
   for (const row of rows) {
     const fixture = choices.fixtures[row.fixtureIndex];

@@ -27,7 +27,7 @@ export function useFileExport(): FileExporter {
       const message =
         error instanceof PlanLimitError
           ? describePlanLimit(error)
-          : "Couldn't export the file. Nothing was lost; please try again.";
+          : "Couldn't export the file. Nothing was lost. Try again.";
       showToast({ message, isError: true });
       return false;
     } finally {

@@ -1,12 +1,12 @@
 import { useMemo } from "react";
 import type { DmxMode, FixtureDetail, FixtureSummary } from "../../domain/catalogue/fixture";
-import { formatCount } from "../../domain/format/numbers";
 import {
   FixturePickerDialog,
   type FixturePickerOptions,
   type ResolvePick,
 } from "../components/catalogue/FixturePickerDialog";
 import { useDialogs } from "./useDialogs";
+import { useModeChoice } from "./useModeChoice";
 import { useServices } from "./useServices";
 
 export interface FixtureModePick {
@@ -25,7 +25,8 @@ export interface FixturePicker {
 
 export function useFixturePicker(): FixturePicker {
   const { catalogue } = useServices();
-  const { showDialog, chooseOption } = useDialogs();
+  const { showDialog } = useDialogs();
+  const chooseMode = useModeChoice();
 
   return useMemo<FixturePicker>(() => {
     function showPicker<T>(
@@ -37,16 +38,9 @@ export function useFixturePicker(): FixturePicker {
       ));
     }
 
-    async function chooseMode({ name, modes }: FixtureDetail): Promise<DmxMode | null> {
+    async function pickMode({ name, modes }: FixtureDetail): Promise<DmxMode | null> {
       if (modes.length === 1) return modes[0]!;
-      return chooseOption({
-        title: `Choose a mode for ${name}`,
-        options: modes.map((mode) => ({
-          value: mode,
-          label: mode.name,
-          detail: formatCount(mode.footprint, "channel"),
-        })),
-      });
+      return chooseMode({ title: `Choose a mode for ${name}`, modes });
     }
 
     return {
@@ -55,9 +49,9 @@ export function useFixturePicker(): FixturePicker {
       pickFixtureMode: (options) =>
         showPicker(options, async ({ id }, signal) => {
           const fixture = await catalogue.loadFixture(id, signal);
-          const mode = signal.aborted ? null : await chooseMode(fixture);
+          const mode = signal.aborted ? null : await pickMode(fixture);
           return mode && { fixture, mode };
         }),
     };
-  }, [catalogue, showDialog, chooseOption]);
+  }, [catalogue, showDialog, chooseMode]);
 }

@@ -38,14 +38,11 @@ export function MainTabs(): ReactElement {
           {/* A row swipe would also switch tabs. */}
           <Tab.Screen name="Saved" component={SavedScreen} options={{ swipeEnabled: false }} />
 
-          {/* Planner */}
           <Tab.Screen name="Planner" component={PlannerScreen} />
 
-          {/* Live, DIP */}
           <Tab.Screen name="Live" component={LiveScreen} />
           <Tab.Screen name="DIP" component={DipTabScreen} options={{ swipeEnabled: false }} />
 
-          {/* Company */}
           <Tab.Screen name="Company" component={CompanyScreen} />
         </Tab.Navigator>
         <CompareBar />

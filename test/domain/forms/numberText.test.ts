@@ -18,7 +18,7 @@ test.each([
 test.each(["", "0", "513", "1.5", "abc", "-1", "1e2"])(
   "the integer text %j is refused, naming the range",
   (text) => {
-    expect(addressSchema.safeParse(text).error.issues[0].message).toBe("Enter a whole number from 1 to 512");
+    expect(addressSchema.safeParse(text).error.issues[0].message).toBe("Enter a whole number from 1 to 512.");
   },
 );
 

@@ -1,12 +1,12 @@
 import {
   createInitialChoices,
-  planRows,
+  groupImportRows,
   selectIncludedRows,
 } from "../../../src/domain/stockImport/importPlan";
 import { buildPreview, SPOT, WASH } from "../../support/stockPreviewBuilders";
 
-function listPlannedValues(...parameters: Parameters<typeof planRows>) {
-  return planRows(...parameters).map(({ fixture, location, quantity }) => [
+function listPlannedValues(...parameters: Parameters<typeof groupImportRows>) {
+  return groupImportRows(...parameters).map(({ fixture, location, quantity }) => [
     fixture.name,
     location.name,
     quantity,
@@ -43,13 +43,13 @@ test("two spellings of one location are added together", () => {
 });
 
 test("a skipped row is not included", () => {
-  const rows = planRows(preview.rows, choices);
+  const rows = groupImportRows(preview.rows, choices);
 
   expect(selectIncludedRows(rows, new Set([rows[0].key]))).toEqual([]);
 });
 
 test("rows that add up to more than 9,999 are not included", () => {
-  const rows = planRows([preview.rows[0], { ...preview.rows[0], quantity: 9_996 }], choices);
+  const rows = groupImportRows([preview.rows[0], { ...preview.rows[0], quantity: 9_996 }], choices);
 
   expect(selectIncludedRows(rows, new Set())).toEqual([]);
 });

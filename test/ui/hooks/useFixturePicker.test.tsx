@@ -40,7 +40,7 @@ test("a fixture with several modes asks for one", async () => {
   const { pick } = await openPicker("pickFixtureMode");
 
   await pressButton(/MAC Aura/);
-  await pressButton("Extended, 25 channels");
+  await pressButton("Extended, 25 ch");
 
   expect(await pick).toMatchObject({ fixture: { name: "MAC Aura" }, mode: { footprint: 25 } });
 });

@@ -1,16 +1,17 @@
-import { encodeAddress } from "../../dip/dipSwitches";
+import { encodeAddress, TOO_FEW_SWITCHES_LABEL } from "../../dip/dipSwitches";
 import type { DipLayout } from "../../dip/dipLayout";
 import { type CsvValue, formatCsv } from "../../export/csv";
 import { formatList } from "../../format/text";
 import { convertWeight, getWeightUnit } from "../../format/units";
 import { toAbsoluteAddress } from "../address";
 import type { Plan } from "../plan";
+import { getEndAddress } from "../unitLayout";
 import { type CheckedUnit, listCheckedUnits } from "../unitWarnings";
 import type { PlanExportOptions } from "./planExport";
 
 function formatOnSwitches(address: number, dipLayout: DipLayout): string {
   const onSwitches = encodeAddress(address, dipLayout);
-  return onSwitches === null ? "Needs ten address switches" : formatList(onSwitches) || "None";
+  return onSwitches === null ? TOO_FEW_SWITCHES_LABEL : formatList(onSwitches) || "None";
 }
 
 /** Returns a CSV with one record for each unit. */
@@ -25,7 +26,7 @@ export function formatPatchCsv(plan: Plan, { unitSystem, dipLayout }: PlanExport
     ["Channels", ({ row }) => row.footprint],
     ["Universe", (unit) => unit.universe],
     ["Address", (unit) => unit.address],
-    ["End address", (unit) => unit.address + unit.row.footprint - 1],
+    ["End address", (unit) => getEndAddress(unit.address, unit.row.footprint)],
     ["Absolute address", toAbsoluteAddress],
     [
       dipLayout.countsFromZero ? "DIP switches on (counting from zero)" : "DIP switches on",

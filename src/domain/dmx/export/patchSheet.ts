@@ -16,6 +16,7 @@ import {
 } from "../planLabels";
 import { calculatePositionTotals, type PlanTotals } from "../planTotals";
 import { getRowStart } from "../planUnits";
+import { getEndAddress } from "../unitLayout";
 import type { CheckedUnit } from "../unitWarnings";
 import {
   formatPdfSubtitle,
@@ -103,7 +104,7 @@ function renderUnits(units: readonly CheckedUnit[], dipLayout: DipLayout): Html 
     {
       header: "End",
       isFigure: true,
-      renderCell: (unit) => formatChannel(unit.address + unit.row.footprint - 1),
+      renderCell: (unit) => formatChannel(getEndAddress(unit.address, unit.row.footprint)),
     },
     { header: "DIP switches", renderCell: (unit) => trustMarkup(renderDipDrawing(unit.address, dipLayout)) },
     { header: "Set", renderCell: () => html`<span class="checkbox"></span>` },

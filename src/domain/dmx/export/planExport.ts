@@ -1,6 +1,6 @@
-import { format } from "date-fns/format";
 import { describeLayoutDifferences, type DipLayout } from "../../dip/dipLayout";
 import { type Html, html } from "../../export/html";
+import { formatDateTime } from "../../format/dates";
 import { formatCount } from "../../format/numbers";
 import type { UnitSystem } from "../../format/units";
 import type { Plan } from "../plan";
@@ -9,7 +9,7 @@ import { countUnits } from "../planUnits";
 import { type CheckedUnit, listCheckedUnits } from "../unitWarnings";
 
 /** Bounds the HTML that the phone's print engine holds in memory. */
-export const MAX_PDF_UNITS = 10_000;
+const MAX_PDF_UNITS = 10_000;
 
 export interface PlanExportOptions {
   readonly unitSystem: UnitSystem;
@@ -25,7 +25,7 @@ export function listPdfUnits(plan: Plan): CheckedUnit[] {
 
 export function formatPdfSubtitle(documentName: string, plan: Plan, exportedAt: Date): string {
   const fixtureCount = formatCount(countUnits(plan.rows), "fixture");
-  return `${documentName} · ${fixtureCount} · ${format(exportedAt, "d MMM yyyy, HH:mm")}`;
+  return `${documentName} · ${fixtureCount} · ${formatDateTime(exportedAt)}`;
 }
 
 export function renderDipLegend(dipLayout: DipLayout): Html {

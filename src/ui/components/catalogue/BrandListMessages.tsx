@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import type { BrandListingLoad } from "../../hooks/useBrandListing";
 import { RaisedButton } from "../controls/RaisedButton";
+import { FailureMessage } from "../feedback/FailureMessage";
 import { LoadingMessage, StatusMessage } from "../feedback/StatusMessage";
 
 /** What a list of brands shows before the device knows of any. */
@@ -16,14 +17,11 @@ export function BrandListingMessage({ listing }: { readonly listing: BrandListin
     );
   }
   return (
-    <StatusMessage
-      icon="alert-circle-outline"
-      tone="error"
-      title="Can't load the brands"
+    <FailureMessage
+      title="Couldn't load the brands"
       message="Check your connection and try again."
-    >
-      <RaisedButton label="Try again" icon="refresh" onPress={listing.retry} />
-    </StatusMessage>
+      onRetry={listing.retry}
+    />
   );
 }
 

@@ -3,6 +3,7 @@ import { useObservable } from "../../hooks/useObservable";
 import { useServices } from "../../hooks/useServices";
 import { RaisedButton } from "../controls/RaisedButton";
 import { StatusMessage } from "../feedback/StatusMessage";
+import { DownloadEverythingButton } from "./DownloadEverythingButton";
 import { IllustrationGroup } from "./IllustrationGroup";
 
 interface DownloadPromptProps {
@@ -12,12 +13,9 @@ interface DownloadPromptProps {
 
 /** What a search list shows while no brand is on the device. */
 export function DownloadPrompt({ onChooseBrands }: DownloadPromptProps): ReactElement {
-  const { downloads, sync } = useServices();
+  const { sync } = useServices();
   const isOnline = useObservable(sync.isOnline);
-  const isDownloading = useObservable(
-    downloads.state,
-    (state) => state.status === "downloading" && state.isEverything,
-  );
+
   return (
     <StatusMessage
       picture={<IllustrationGroup bodyShapes={["moving_spot", "moving_wash", "profile"]} />}
@@ -28,13 +26,7 @@ export function DownloadPrompt({ onChooseBrands }: DownloadPromptProps): ReactEl
           : "You're offline. Connect once to download it, and it works with no signal from then on."
       }
     >
-      <RaisedButton
-        label="Download everything"
-        icon="download"
-        variant="accent"
-        isBusy={isDownloading}
-        onPress={() => void downloads.downloadEverything()}
-      />
+      <DownloadEverythingButton />
       {onChooseBrands && <RaisedButton label="Choose brands" onPress={onChooseBrands} />}
     </StatusMessage>
   );

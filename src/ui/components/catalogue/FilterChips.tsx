@@ -2,9 +2,8 @@ import { memo, type ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { FIXTURE_TYPES } from "../../../domain/catalogue/fixture";
 import { FIXTURE_TYPE_LABELS } from "../../../domain/catalogue/labels";
-import { UNIVERSE_SIZE } from "../../../domain/dmx/address";
+import { footprintTextSchema } from "../../../domain/dmx/addressForms";
 import { formatCount } from "../../../domain/format/numbers";
-import { createIntegerTextSchema } from "../../../domain/forms/numberText";
 import { formatPowerRange, type PowerRange, type SearchFilters } from "../../../domain/search/filters";
 import { useKnownBrands } from "../../hooks/useBrandListing";
 import { useDialogs } from "../../hooks/useDialogs";
@@ -72,7 +71,7 @@ export const FilterChips = memo(function FilterChips({ filters, onChange }: Filt
         hint: "Finds fixtures that have a mode with exactly this many channels.",
         inputMode: "numeric",
       },
-      schema: createIntegerTextSchema(1, UNIVERSE_SIZE),
+      schema: footprintTextSchema,
       confirmLabel: "Apply",
     });
 

@@ -9,6 +9,7 @@ import { spacing } from "../../theme/theme";
 import { Chip } from "../controls/Chip";
 import { Dialog } from "../dialogs/Dialog";
 import { DialogActions } from "../dialogs/DialogActions";
+import { FieldRow } from "../forms/FieldRow";
 import { FormTextField } from "../forms/FormTextField";
 
 const MAX_POWER_W = 99_999;
@@ -25,7 +26,7 @@ const powerRangeSchema = z
   .object({ minW: boundSchema, maxW: boundSchema })
   .refine(({ minW, maxW }) => minW === null || maxW === null || minW <= maxW, {
     path: ["maxW"],
-    message: "Can't be below the minimum",
+    message: "Can't be below the minimum.",
   });
 
 interface PowerFilterDialogProps {
@@ -42,7 +43,7 @@ export function PowerFilterDialog({ onClose }: PowerFilterDialogProps): ReactEle
     onClose(range.minW === null && range.maxW === null ? null : range),
   );
   const dismissDialog = (): void => onClose(null);
-  const field = { control, inputMode: "numeric", suffix: "W", style: styles.field } as const;
+  const field = { control, inputMode: "numeric", suffix: "W" } as const;
 
   return (
     <Dialog
@@ -59,16 +60,14 @@ export function PowerFilterDialog({ onClose }: PowerFilterDialogProps): ReactEle
           />
         ))}
       </View>
-      <View style={styles.fields}>
+      <FieldRow>
         <FormTextField {...field} name="minW" label="Minimum" />
         <FormTextField {...field} name="maxW" label="Maximum" onSubmitEditing={() => void applyRange()} />
-      </View>
+      </FieldRow>
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
   ranges: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
-  fields: { flexDirection: "row", gap: spacing.md },
-  field: { flex: 1 },
 });

@@ -2,8 +2,7 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import type { Company } from "../../../domain/company/company";
 import { useSelectedCompany } from "../../hooks/useCompany";
-import { useObservable } from "../../hooks/useObservable";
-import { useServices } from "../../hooks/useServices";
+import { useUser } from "../../hooks/useUser";
 import { RaisedButton } from "../controls/RaisedButton";
 import { StatusMessage } from "../feedback/StatusMessage";
 import { Page } from "../layout/Page";
@@ -20,7 +19,7 @@ interface CompanyGuardProps {
 export function CompanyGuard({ companyId, title, children }: CompanyGuardProps): ReactElement {
   const navigation = useNavigation();
   const company = useSelectedCompany();
-  const isSignedIn = useObservable(useServices().session, ({ user }) => user !== null);
+  const isSignedIn = useUser() !== null;
   if (company?.id === companyId) return children(company);
   return (
     <Page title={title}>

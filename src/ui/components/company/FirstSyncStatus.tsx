@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useAction } from "../../hooks/useAction";
 import { useObservable } from "../../hooks/useObservable";
 import { useServices } from "../../hooks/useServices";
-import { RaisedButton } from "../controls/RaisedButton";
+import { FailureMessage } from "../feedback/FailureMessage";
 import { LoadingMessage, StatusMessage } from "../feedback/StatusMessage";
 
 interface FirstSyncStatusProps {
@@ -22,13 +22,12 @@ export function FirstSyncStatus({ subject, hasFailed, onRetry }: FirstSyncStatus
     return <StatusMessage icon="cloud-off-outline" title="Available when online" message={message} />;
   }
   return (
-    <StatusMessage
+    <FailureMessage
       icon="sync-alert"
-      tone="error"
       title={`Couldn't load ${subject}`}
       message="Check your connection and try again."
-    >
-      <RaisedButton label="Try again" variant="accent" isBusy={retry.isRunning} onPress={retry.run} />
-    </StatusMessage>
+      isRetrying={retry.isRunning}
+      onRetry={retry.run}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
 import { displayFigureStyle, largeFigureStyle } from "../../theme/dipTheme";
-import { colours, spacing, textStyles } from "../../theme/theme";
+import { spacing, textStyles } from "../../theme/theme";
 import { AppText } from "../AppText";
 import { FieldError } from "../forms/FieldError";
 import { INPUT_APPEARANCE, inputStyles } from "../forms/TextField";
@@ -69,7 +69,7 @@ export function StepperField(props: StepperFieldProps): ReactElement {
             inputStyles.frame,
             isLabelInline ? styles.rowFrame : styles.fill,
             isFocused && inputStyles.focused,
-            error !== undefined && styles.invalid,
+            error !== undefined && inputStyles.invalid,
           ]}
         >
           <TextInput
@@ -108,7 +108,6 @@ const styles = StyleSheet.create({
   displayControls: { gap: spacing.md },
   fill: { flex: 1 },
   rowFrame: { width: 76 },
-  invalid: { borderColor: colours.error },
   input: { paddingHorizontal: 0, textAlign: "center", fontFamily: textStyles.figureTitle.fontFamily },
   rowInput: { minHeight: BUTTON_SIZES.row.height - 2, fontSize: textStyles.figureTitle.fontSize },
   displayInput: { minHeight: 104, fontSize: displayFigureStyle.fontSize },

@@ -66,9 +66,9 @@ export function OptionDialog<T>(props: OptionDialogProps<T>): ReactElement {
     );
   }
 
-  const needle = searchText.trim().toLowerCase();
+  const searchTerm = searchText.trim().toLowerCase();
   const matches = options.filter(({ label, detail = "", keywords = [] }) =>
-    [label, detail, ...keywords].join(" ").toLowerCase().includes(needle),
+    [label, detail, ...keywords].join(" ").toLowerCase().includes(searchTerm),
   );
   return (
     <Dialog title={title} onDismiss={() => onClose(null)} isFullHeight>
@@ -78,7 +78,7 @@ export function OptionDialog<T>(props: OptionDialogProps<T>): ReactElement {
       </View>
       {matches.length === 0 ? (
         <StatusMessage
-          icon="magnify"
+          icon="magnify-close"
           title="Nothing matches"
           message="Check the spelling or try fewer letters."
         />

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { ErrorBoundary } from "react-error-boundary";
-import { RaisedButton } from "../controls/RaisedButton";
 import { TextButton } from "../controls/TextButton";
-import { StatusMessage } from "./StatusMessage";
+import { FailureMessage } from "./FailureMessage";
 
 interface ScreenErrorBoundaryProps {
   readonly onBack?: () => void;
@@ -14,15 +13,13 @@ export function ScreenErrorBoundary({ onBack, children }: ScreenErrorBoundaryPro
   return (
     <ErrorBoundary
       fallbackRender={({ resetErrorBoundary }) => (
-        <StatusMessage
-          icon="alert-circle-outline"
-          tone="error"
+        <FailureMessage
           title="This screen couldn't be shown"
           message="Everything you saved is still on this device."
+          onRetry={resetErrorBoundary}
         >
-          <RaisedButton label="Try again" variant="accent" onPress={resetErrorBoundary} />
           {onBack && <TextButton label="Go back" onPress={onBack} />}
-        </StatusMessage>
+        </FailureMessage>
       )}
     >
       {children}

@@ -16,7 +16,7 @@ export function describeError(error: unknown, messagesByCode: ErrorMessages = {}
   }
   if (error instanceof InventoryEditError) return EDIT_REFUSAL_MESSAGES[error.code];
   if (error instanceof PlanLimitError) return describePlanLimit(error);
-  if (!(error instanceof ApiError)) return "Something went wrong. Please try again.";
+  if (!(error instanceof ApiError)) return "Something went wrong. Try again.";
   if (!error.response) return "Can't reach Rigbook. Check your connection and try again.";
 
   const { code, status } = error.response;

@@ -31,7 +31,11 @@ export function TextField({ label, error, hint, suffix, style, ...input }: TextF
         {label}
       </AppText>
       <View
-        style={[inputStyles.frame, isFocused && inputStyles.focused, error !== undefined && styles.invalid]}
+        style={[
+          inputStyles.frame,
+          isFocused && inputStyles.focused,
+          error !== undefined && inputStyles.invalid,
+        ]}
       >
         <TextInput
           aria-label={label}
@@ -84,6 +88,7 @@ export const inputStyles = StyleSheet.create({
     backgroundColor: colours.surface,
   },
   focused: { borderColor: colours.accent },
+  invalid: { borderColor: colours.error },
   input: {
     ...textStyles.input,
     flex: 1,
@@ -96,7 +101,6 @@ export const inputStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  invalid: { borderColor: colours.error },
   figure: { fontFamily: fonts.monoBold },
   multiline: { minHeight: 2.5 * sizes.touchTarget, paddingVertical: spacing.md, verticalAlign: "top" },
   suffix: { paddingRight: spacing.md },

@@ -9,9 +9,9 @@ import { AppText } from "../../components/AppText";
 import { describeError } from "../../components/feedback/describeError";
 import { Notice } from "../../components/feedback/Notice";
 import { FormDialog } from "../../components/dialogs/FormDialog";
+import { FieldRow } from "../../components/forms/FieldRow";
 import { FormTextField } from "../../components/forms/FormTextField";
 import { useServices } from "../../hooks/useServices";
-import { FieldRow } from "./FieldRow";
 
 interface AutoAddressDialogProps {
   readonly plan: Plan;

@@ -5,9 +5,9 @@ import type { FixtureSnapshot } from "../../../domain/dmx/plan";
 import { createCustomFixtureFormSchema, toCustomFixtureFormValues } from "../../../domain/dmx/planForms";
 import { getWeightUnit } from "../../../domain/format/units";
 import { FormDialog } from "../../components/dialogs/FormDialog";
+import { FieldRow } from "../../components/forms/FieldRow";
 import { FormTextField } from "../../components/forms/FormTextField";
 import { useUnitSystem } from "../../hooks/useUnitSystem";
-import { FieldRow } from "./FieldRow";
 
 interface CustomFixtureDialogProps {
   readonly initialFixture?: FixtureSnapshot;

@@ -9,7 +9,7 @@ import { type RowFormOutput, type RowFormValues, rowLayoutFormSchema } from "../
 import { describeOverlap, formatRowRanges } from "../../../domain/dmx/planLabels";
 import { getRowStart } from "../../../domain/dmx/planUnits";
 import { findOverlaps } from "../../../domain/dmx/rowConflicts";
-import { findNearestValidAddresses, fitsInUniverse } from "../../../domain/dmx/unitLayout";
+import { findNearestValidAddresses, fitsInUniverse, getEndAddress } from "../../../domain/dmx/unitLayout";
 import { AppText } from "../../components/AppText";
 import { TextButton } from "../../components/controls/TextButton";
 import { Notice } from "../../components/feedback/Notice";
@@ -51,7 +51,7 @@ export function RowAddressPreview({ form, plan, row }: RowAddressPreviewProps): 
     return (
       <Notice
         kind="error"
-        message={`${draft.footprint} channels from ${draft.startAddress} run to ${draft.startAddress + draft.footprint - 1}, and a universe ends at ${UNIVERSE_SIZE}.`}
+        message={`${draft.footprint} channels from ${draft.startAddress} run to ${getEndAddress(draft.startAddress, draft.footprint)}, and a universe ends at ${UNIVERSE_SIZE}.`}
       >
         {findNearestValidAddresses(getRowStart(draft), draft.footprint).map(renderAddressOffer)}
       </Notice>

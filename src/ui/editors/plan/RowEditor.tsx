@@ -9,6 +9,7 @@ import { formatRowName } from "../../../domain/dmx/planLabels";
 import { RaisedButton } from "../../components/controls/RaisedButton";
 import { SummaryRow } from "../../components/controls/SummaryRow";
 import { SwitchRow } from "../../components/controls/SwitchRow";
+import { FieldRow } from "../../components/forms/FieldRow";
 import { FormTextField } from "../../components/forms/FormTextField";
 import { actionBarStyles } from "../../components/layout/ActionBar";
 import { Page } from "../../components/layout/Page";
@@ -18,7 +19,6 @@ import { useDialogs } from "../../hooks/useDialogs";
 import { useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useServices } from "../../hooks/useServices";
 import { usePlanEdit } from "../../screens/planner/usePlanEdit";
-import { FieldRow } from "./FieldRow";
 import { RowAddressPreview } from "./RowAddressPreview";
 import { RowFixtureField } from "./RowFixtureField";
 

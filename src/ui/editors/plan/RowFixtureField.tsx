@@ -9,7 +9,7 @@ import { SummaryRow } from "../../components/controls/SummaryRow";
 import { TextButton } from "../../components/controls/TextButton";
 import { Notice } from "../../components/feedback/Notice";
 import { useToast } from "../../components/feedback/ToastProvider";
-import { useDialogs } from "../../hooks/useDialogs";
+import { useModeChoice } from "../../hooks/useModeChoice";
 import { useServices } from "../../hooks/useServices";
 import { useUnitSystem } from "../../hooks/useUnitSystem";
 import { findCatalogueChange, useCatalogueRecords } from "../../screens/planner/useCatalogueRecords";
@@ -21,7 +21,7 @@ export function RowFixtureField({ form }: { readonly form: RowForm }): ReactElem
   const { catalogue } = useServices();
   const unitSystem = useUnitSystem();
   const showToast = useToast();
-  const { chooseOption } = useDialogs();
+  const chooseMode = useModeChoice();
   const { chooseFixture } = useFixtureChoice();
   const snapshot = useWatch({ control: form.control, name: "fixture" });
   const change = findCatalogueChange(snapshot, useCatalogueRecords([snapshot]));
@@ -34,7 +34,7 @@ export function RowFixtureField({ form }: { readonly form: RowForm }): ReactElem
     void form.trigger("startAddress");
   }
 
-  async function chooseMode(fixture: FixtureDetail | null): Promise<void> {
+  async function replaceMode(fixture: FixtureDetail | null): Promise<void> {
     if (!fixture) {
       showToast({
         message: "This fixture's modes are available when online, or once its brand is downloaded.",
@@ -42,10 +42,10 @@ export function RowFixtureField({ form }: { readonly form: RowForm }): ReactElem
       });
       return;
     }
-    const mode = await chooseOption({
+    const mode = await chooseMode({
       title: "DMX mode",
-      options: fixture.modes.map((value) => ({ value, label: value.name, detail: `${value.footprint} ch` })),
-      selectedValue: fixture.modes.find(({ id }) => id === snapshot.modeId) ?? null,
+      modes: fixture.modes,
+      selectedModeId: snapshot.modeId,
     });
     setFixture(mode && createFixtureSnapshot(fixture, mode));
   }
@@ -53,7 +53,7 @@ export function RowFixtureField({ form }: { readonly form: RowForm }): ReactElem
   const changeMode =
     fixtureId === null || change?.kind === "fixtureRemoved"
       ? undefined
-      : async () => chooseMode(await catalogue.loadFixture(fixtureId).catch(() => null));
+      : async () => replaceMode(await catalogue.loadFixture(fixtureId).catch(() => null));
   const facts = [
     snapshot.brandName,
     snapshot.powerW !== null && formatWatts(snapshot.powerW),

@@ -86,7 +86,10 @@ export function SignInCodeScreen({ navigation, route }: StackScreenProps<"SignIn
             {FIELD_LABEL}
           </AppText>
           <View
-            style={[inputStyles.frame, errorMessage === undefined ? inputStyles.focused : styles.invalid]}
+            style={[
+              inputStyles.frame,
+              errorMessage === undefined ? inputStyles.focused : inputStyles.invalid,
+            ]}
           >
             {/* No maxLength: it would cut pasted text before the code is extracted. */}
             <TextInput
@@ -133,7 +136,6 @@ const styles = StyleSheet.create({
   },
   centred: { textAlign: "center" },
   field: { gap: spacing.xs, marginTop: spacing.sm },
-  invalid: { borderColor: colours.error },
   code: {
     minHeight: sizes.touchTarget + spacing.lg,
     fontFamily: fonts.monoBold,

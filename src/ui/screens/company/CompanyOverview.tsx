@@ -118,7 +118,9 @@ function CompanyManagement({ company }: CompanyProps): ReactElement {
   return (
     <>
       <SectionHeading title="Manage" />
-      {isOwner && <SummaryRow icon="pencil" label="Rename company" onPress={() => renameCompany(company)} />}
+      {isOwner && (
+        <SummaryRow icon="pencil-outline" label="Rename company" onPress={() => renameCompany(company)} />
+      )}
       <SummaryRow
         icon="logout"
         tone="error"
@@ -128,7 +130,7 @@ function CompanyManagement({ company }: CompanyProps): ReactElement {
       />
       {isOwner && (
         <SummaryRow
-          icon="delete-outline"
+          icon="trash-can-outline"
           tone="error"
           label="Delete company"
           trailing={false}

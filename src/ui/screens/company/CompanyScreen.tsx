@@ -8,6 +8,7 @@ import { usePolling } from "../../hooks/useCompany";
 import { useObservable } from "../../hooks/useObservable";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { useServices } from "../../hooks/useServices";
+import { useUser } from "../../hooks/useUser";
 import { CompanyNotices } from "./CompanyNotices";
 import { CompanyOverview } from "./CompanyOverview";
 import { useCompanyActions } from "./useCompanyActions";
@@ -31,7 +32,7 @@ export function CompanyScreen(): ReactElement {
 }
 
 function NoCompany(): ReactElement {
-  const email = useObservable(useServices().session, ({ user }) => user?.email);
+  const email = useUser()?.email;
   const isInvited = useObservable(useServices().companies.state, ({ invitations }) => invitations.length > 0);
   const { createCompany } = useCompanyActions();
   const refreshControl = usePullToRefresh();

@@ -77,7 +77,7 @@ export function useCompanyActions(): CompanyActions {
         {
           value: () => deleteCompany(company),
           label: "Delete company",
-          icon: "delete-outline",
+          icon: "trash-can-outline",
           isDestructive: true,
         },
       ],

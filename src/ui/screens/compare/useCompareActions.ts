@@ -13,6 +13,7 @@ import { useAddFixtureToSet } from "../../hooks/useAddToCompare";
 import { useDialogs } from "../../hooks/useDialogs";
 import { useFileExport } from "../../hooks/useFileExport";
 import { useFixturePicker } from "../../hooks/useFixturePicker";
+import { useModeChoice } from "../../hooks/useModeChoice";
 import { useServices } from "../../hooks/useServices";
 
 type ColumnAction = "open" | "moveToFront" | "replace" | "remove";
@@ -42,6 +43,7 @@ export function useCompareActions(): CompareActions {
   const { compare } = useServices();
   const navigation = useNavigation();
   const { chooseOption } = useDialogs();
+  const askForMode = useModeChoice();
   const { pickFixtureSummary } = useFixturePicker();
   const { exportFile, isExporting } = useFileExport();
   const addFixtureToSet = useAddFixtureToSet();
@@ -85,16 +87,12 @@ export function useCompareActions(): CompareActions {
   });
 
   const chooseMode = useAction(async ({ fixture, mode }: ComparisonColumn) => {
-    const modeId = await chooseOption({
+    const chosenMode = await askForMode({
       title: `${fixture.name} mode`,
-      options: fixture.modes.map(({ id, name, footprint }) => ({
-        value: id,
-        label: name,
-        detail: `${footprint} ch`,
-      })),
-      selectedValue: mode.id,
+      modes: fixture.modes,
+      selectedModeId: mode.id,
     });
-    if (modeId !== null) await compare.selectMode(fixture.id, modeId);
+    if (chosenMode) await compare.selectMode(fixture.id, chosenMode.id);
   });
 
   async function exportComparison(comparison: Comparison): Promise<void> {

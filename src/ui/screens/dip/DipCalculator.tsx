@@ -8,7 +8,7 @@ import {
   toggleEntrySwitch,
   typeAddress,
 } from "../../../domain/dip/dipEntry";
-import { footprintTextSchema } from "../../../domain/live/liveCalculation";
+import { footprintTextSchema } from "../../../domain/dmx/addressForms";
 import { AppText } from "../../components/AppText";
 import { StepperField } from "../../components/controls/StepperField";
 import { SummaryRow } from "../../components/controls/SummaryRow";

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import type { Brand, BrandSizes } from "../../../domain/catalogue/CatalogueIndex";
 import { formatBytes } from "../../../domain/format/numbers";
 import { AppText } from "../../components/AppText";
-import { RaisedButton } from "../../components/controls/RaisedButton";
+import { DownloadEverythingButton } from "../../components/catalogue/DownloadEverythingButton";
 import { SwitchRow } from "../../components/controls/SwitchRow";
 import { Notice } from "../../components/feedback/Notice";
 import { useAction } from "../../hooks/useAction";
@@ -53,10 +53,7 @@ export function DownloadOverview({
   const hasAllBrands = useObservable(catalogue.state, ({ storedBrands }) =>
     brands.every(({ id }) => storedBrands.has(id)),
   );
-  const isDownloading = useObservable(
-    downloads.state,
-    (state) => state.status === "downloading" && state.isEverything,
-  );
+
   const setIncludesManuals = useAction((value: boolean) => downloads.setIncludesManuals(value));
 
   return (
@@ -73,13 +70,7 @@ export function DownloadOverview({
           />
         ) : (
           <View style={styles.action}>
-            <RaisedButton
-              label="Download everything"
-              icon="download"
-              variant="accent"
-              isBusy={isDownloading}
-              onPress={() => void downloads.downloadEverything()}
-            />
+            <DownloadEverythingButton />
             <SizeEstimate listedBrands={listedBrands} />
           </View>
         )}

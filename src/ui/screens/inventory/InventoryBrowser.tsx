@@ -79,7 +79,7 @@ export function InventoryBrowser(props: InventoryBrowserProps): ReactElement {
         />
       ) : (
         <StatusMessage
-          icon="magnify"
+          icon="magnify-close"
           title="No fixtures match"
           message="Search by name, brand, notes or location."
         >

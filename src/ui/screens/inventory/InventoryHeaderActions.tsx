@@ -28,7 +28,12 @@ export function InventoryHeaderActions({ company }: { readonly company: Company 
           description: "A stock list to print, by location",
           icon: "file-pdf-box",
         },
-        { value: "csv", label: "CSV", description: "For a spreadsheet, and to import again", icon: "table" },
+        {
+          value: "csv",
+          label: "CSV",
+          description: "For a spreadsheet, and to import again",
+          icon: "file-delimited-outline",
+        },
       ],
     });
     if (format === null) return;

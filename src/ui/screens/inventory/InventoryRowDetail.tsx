@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { format } from "date-fns/format";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { formatDateTime } from "../../../domain/format/dates";
 import { getAuthorName } from "../../../domain/inventory/conflicts";
 import type { InventoryRow } from "../../../domain/inventory/inventory";
 import { AppText } from "../../components/AppText";
@@ -63,7 +63,7 @@ export function InventoryRowDetail(props: InventoryRowDetailProps): ReactElement
       />
       <RaisedButton
         label="Edit"
-        icon="pencil"
+        icon="pencil-outline"
         variant="utility"
         onPress={editRow}
         style={actionBarStyles.button}
@@ -103,7 +103,7 @@ export function InventoryRowDetail(props: InventoryRowDetailProps): ReactElement
         )}
         <View style={styles.deletion}>
           <SummaryRow
-            icon="delete-outline"
+            icon="trash-can-outline"
             tone="error"
             label="Delete from this location"
             trailing={false}
@@ -128,7 +128,7 @@ function TotalLabel({ fixtureId }: { readonly fixtureId: string }): ReactElement
 
 function describeLastUpdate({ lastUpdate }: InventoryRow): string {
   if (lastUpdate === null) return "Saved on this device, waiting to upload";
-  return `${getAuthorName(lastUpdate.updatedByName)} · ${format(lastUpdate.updatedAt, "d MMM yyyy, HH:mm")}`;
+  return `${getAuthorName(lastUpdate.updatedByName)} · ${formatDateTime(lastUpdate.updatedAt)}`;
 }
 
 function CountCard({ row }: { readonly row: InventoryRow }): ReactElement {

@@ -88,8 +88,8 @@ function LocationRow({ location }: { readonly location: StockLocation }): ReactE
     const runAction = await chooseOption({
       title: name,
       options: [
-        { value: () => renameLocation(location), label: "Rename", icon: "pencil" },
-        { value: deleteLocation, label: "Delete location", icon: "delete-outline", isDestructive: true },
+        { value: () => renameLocation(location), label: "Rename", icon: "pencil-outline" },
+        { value: deleteLocation, label: "Delete location", icon: "trash-can-outline", isDestructive: true },
       ],
     });
     await runAction?.();

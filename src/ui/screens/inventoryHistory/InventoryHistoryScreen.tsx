@@ -5,9 +5,9 @@ import { StyleSheet, View } from "react-native";
 import { InventoryHistoryFeed } from "../../../app/inventory/InventoryHistoryFeed";
 import type { HistoryEntry } from "../../../domain/inventory/history";
 import { CompanyGuard } from "../../components/company/CompanyGuard";
-import { RaisedButton } from "../../components/controls/RaisedButton";
 import { TextButton } from "../../components/controls/TextButton";
 import { describeError } from "../../components/feedback/describeError";
+import { FailureMessage } from "../../components/feedback/FailureMessage";
 import { Notice } from "../../components/feedback/Notice";
 import { LoadingMessage, StatusMessage } from "../../components/feedback/StatusMessage";
 import { Page } from "../../components/layout/Page";
@@ -81,14 +81,11 @@ function HistoryList({ feed }: { readonly feed: InventoryHistoryFeed }): ReactEl
     }
     if (status !== "failed") return <LoadingMessage label="Loading the history…" />;
     return (
-      <StatusMessage
-        icon="alert-circle-outline"
-        tone="error"
+      <FailureMessage
         title="Couldn't load the history"
         message={describeError(error)}
-      >
-        <RaisedButton label="Try again" variant="accent" onPress={loadNextPage} />
-      </StatusMessage>
+        onRetry={loadNextPage}
+      />
     );
   }
   return (

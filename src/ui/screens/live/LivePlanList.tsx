@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -8,7 +7,6 @@ import { countUnits, listPlanUnits } from "../../../domain/dmx/planUnits";
 import { formatCount } from "../../../domain/format/numbers";
 import { countTickedUnits, formatProgress } from "../../../domain/live/unitTicks";
 import { AppText } from "../../components/AppText";
-import { RaisedButton } from "../../components/controls/RaisedButton";
 import { SummaryRow } from "../../components/controls/SummaryRow";
 import { StatusMessage } from "../../components/feedback/StatusMessage";
 import { layoutStyles } from "../../components/layout/ScrollContent";
@@ -16,6 +14,7 @@ import { SplitView } from "../../components/layout/SplitView";
 import { useObservable } from "../../hooks/useObservable";
 import { useServices } from "../../hooks/useServices";
 import { spacing } from "../../theme/theme";
+import { OpenPlannerButton } from "./OpenPlannerButton";
 
 interface LivePlanListProps {
   readonly header: ReactNode;
@@ -24,7 +23,6 @@ interface LivePlanListProps {
 
 export function LivePlanList({ header, onSelect }: LivePlanListProps): ReactElement {
   const { live, plans } = useServices();
-  const navigation = useNavigation();
   const progress = useObservable(live.progress);
   const planCount = useObservable(plans.state).recordsById.size;
 
@@ -56,11 +54,7 @@ export function LivePlanList({ header, onSelect }: LivePlanListProps): ReactElem
           title="No plans yet"
           message="Make a plan in the Planner, then step through it here and tick off each unit as you address it."
         >
-          <RaisedButton
-            label="Open Planner"
-            variant="accent"
-            onPress={() => navigation.navigate("Tabs", { screen: "Planner" })}
-          />
+          <OpenPlannerButton />
         </StatusMessage>
       ) : (
         <FlashList

@@ -3,8 +3,8 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet } from "react-native";
 import type { LiveSelection } from "../../../app/live/LiveProgressService";
 import { ChoiceChips } from "../../components/controls/ChoiceChips";
-import { RaisedButton } from "../../components/controls/RaisedButton";
-import { LoadingMessage, StatusMessage } from "../../components/feedback/StatusMessage";
+import { FailureMessage } from "../../components/feedback/FailureMessage";
+import { LoadingMessage } from "../../components/feedback/StatusMessage";
 import { useAction } from "../../hooks/useAction";
 import { useObservable } from "../../hooks/useObservable";
 import { useServices } from "../../hooks/useServices";
@@ -48,14 +48,11 @@ export function LiveScreen({
 
   if (hasLoadFailed) {
     return (
-      <StatusMessage
-        icon="alert-circle-outline"
-        tone="error"
+      <FailureMessage
         title="Couldn't open Live"
         message="Your plans and ticks are still on this device."
-      >
-        <RaisedButton label="Try again" variant="accent" onPress={() => setHasLoadFailed(false)} />
-      </StatusMessage>
+        onRetry={() => setHasLoadFailed(false)}
+      />
     );
   }
   if (!isLoaded) return <LoadingMessage label="Opening Live…" />;

@@ -1,9 +1,8 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useEffect, useRef, useState } from "react";
-import { formatMode } from "../../../domain/dmx/planLabels";
+import { formatMode, formatUnitNumber } from "../../../domain/dmx/planLabels";
 import type { PlanUnit } from "../../../domain/dmx/planUnits";
 import { getUnitKey, isUnitTicked, type UnitTicks } from "../../../domain/live/unitTicks";
-import { describeUnitNumber } from "./unitLabels";
 import { UnitRow } from "./UnitRow";
 
 interface PlanUnitListProps {
@@ -37,7 +36,7 @@ export function PlanUnitList({ units, ticks, selectedIndex, onSelect }: PlanUnit
       renderItem={({ item, index }) => (
         <UnitRow
           title={item.row.fixtureName}
-          description={`${describeUnitNumber(item)} · ${item.row.position || formatMode(item.row)}`}
+          description={`${formatUnitNumber(item)} · ${item.row.position || formatMode(item.row)}`}
           address={item}
           isTicked={isUnitTicked(ticks, item)}
           isSelected={index === selectedIndex}

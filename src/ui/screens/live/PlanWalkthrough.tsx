@@ -1,8 +1,8 @@
-import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useFocusEffect } from "@react-navigation/native";
 import { type ReactElement, useCallback } from "react";
 import { StyleSheet } from "react-native";
 import type { Plan } from "../../../domain/dmx/plan";
-import { formatMode } from "../../../domain/dmx/planLabels";
+import { formatMode, formatUnitNumber } from "../../../domain/dmx/planLabels";
 import { isUnitTicked } from "../../../domain/live/unitTicks";
 import { RaisedButton } from "../../components/controls/RaisedButton";
 import { Dialog } from "../../components/dialogs/Dialog";
@@ -13,9 +13,9 @@ import { SplitView } from "../../components/layout/SplitView";
 import { useDialogs } from "../../hooks/useDialogs";
 import { useIsWideLayout } from "../../hooks/useLayout";
 import { useServices } from "../../hooks/useServices";
+import { OpenPlannerButton } from "./OpenPlannerButton";
 import { PlanUnitList } from "./PlanUnitList";
 import { UnitDisplay } from "./UnitDisplay";
-import { describeUnitNumber } from "./unitLabels";
 import { usePlanWalkthrough } from "./usePlanWalkthrough";
 import { WalkthroughHeader } from "./WalkthroughHeader";
 
@@ -29,7 +29,6 @@ interface PlanWalkthroughProps {
 /** Steps through `plan` one unit at a time. The screen stays awake while this is in view. */
 export function PlanWalkthrough({ plan, onClose }: PlanWalkthroughProps): ReactElement {
   const { wakeLock } = useServices().device;
-  const navigation = useNavigation();
   const { showDialog } = useDialogs();
   const isWide = useIsWideLayout();
   const { units, ticks, tickedCount, index, selectIndex, toggleTick, clearTicks } = usePlanWalkthrough(plan);
@@ -65,11 +64,7 @@ export function PlanWalkthrough({ plan, onClose }: PlanWalkthroughProps): ReactE
           title="This plan has no fixtures"
           message="Add some in the Planner, then address them here."
         >
-          <RaisedButton
-            label="Open Planner"
-            variant="accent"
-            onPress={() => navigation.navigate("Tabs", { screen: "Planner" })}
-          />
+          <OpenPlannerButton />
         </StatusMessage>
       </>
     );
@@ -91,7 +86,7 @@ export function PlanWalkthrough({ plan, onClose }: PlanWalkthroughProps): ReactE
   const currentUnit = (
     <>
       <UnitDisplay
-        overline={[describeUnitNumber(unit), unit.row.position].filter(Boolean).join(" · ")}
+        overline={[formatUnitNumber(unit), unit.row.position].filter(Boolean).join(" · ")}
         title={unit.row.fixtureName}
         description={formatMode(unit.row)}
         address={unit}

@@ -1,5 +1,6 @@
 import { useMemo, useState } from "react";
 import type { DmxAddress } from "../../../domain/dmx/address";
+import { universeTextSchema } from "../../../domain/dmx/addressForms";
 import {
   calculateLive,
   INITIAL_LIVE_INPUT,
@@ -8,7 +9,6 @@ import {
   type LiveInput,
   setLiveStart,
   stepLiveField,
-  universeTextSchema,
 } from "../../../domain/live/liveCalculation";
 import { useDialogs } from "../../hooks/useDialogs";
 import { useFixturePicker } from "../../hooks/useFixturePicker";

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { formatAddress, formatChannel } from "../../../domain/dmx/address";
 import type { Plan } from "../../../domain/dmx/plan";
 import { formatMode, formatUnitNumber } from "../../../domain/dmx/planLabels";
+import { getEndAddress } from "../../../domain/dmx/unitLayout";
 import { type CheckedUnit, listCheckedUnits } from "../../../domain/dmx/unitWarnings";
 import { formatCount } from "../../../domain/format/numbers";
 import { AppText } from "../../components/AppText";
@@ -42,7 +43,7 @@ function UnitCard({ unit }: { readonly unit: CheckedUnit }): ReactElement {
           {formatAddress(unit)}
         </AppText>
         <AppText variant="figureCaption" tone="textSecondary">
-          to {formatChannel(address + row.footprint - 1)}
+          to {formatChannel(getEndAddress(address, row.footprint))}
         </AppText>
       </View>
       <Icon name="dip-switch" tone="link" />

@@ -50,7 +50,7 @@ export function DeleteAccountRow({ user }: { readonly user: User }): ReactElemen
 
   return (
     <SummaryRow
-      icon="delete-outline"
+      icon="trash-can-outline"
       tone="error"
       label="Delete account"
       trailing={

@@ -1,6 +1,6 @@
-import { format } from "date-fns/format";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { formatDateTime } from "../../../domain/format/dates";
 import { formatCount } from "../../../domain/format/numbers";
 import { AppText } from "../../components/AppText";
 import { TextButton } from "../../components/controls/TextButton";
@@ -34,10 +34,7 @@ export function SyncSection(): ReactElement {
             onPress={() => sync.requestSync()}
           />
         </View>
-        <SyncFact
-          label="Last sync"
-          value={lastSyncAt === null ? "Never" : format(lastSyncAt, "d MMM yyyy, HH:mm")}
-        />
+        <SyncFact label="Last sync" value={lastSyncAt === null ? "Never" : formatDateTime(lastSyncAt)} />
         <SyncFact
           label="Waiting to send"
           value={pendingCount === 0 ? "Nothing" : formatCount(pendingCount, "change")}

@@ -83,7 +83,7 @@ export function FileStep({ companyId, onPreview }: FileStepProps): ReactElement 
       footer={
         <RaisedButton
           label="Choose a file"
-          icon="file-table-outline"
+          icon="file-delimited-outline"
           variant="accent"
           isDisabled={!isOnline}
           onPress={chooseFile.run}

@@ -117,7 +117,7 @@ function FixtureName({ fixture, rows, choice, onChoose }: FixtureNameProps): Rea
       <View style={[styles.divided, styles.actions]}>
         <TextButton
           label="Search catalogue"
-          icon="magnify"
+          icon="magnify-close"
           accessibilityLabel={`Search catalogue for ${label}`}
           onPress={searchCatalogue}
         />

@@ -4,7 +4,7 @@ import {
   type FixtureChoice,
   type ImportChoices,
   type PlannedRow,
-  planRows,
+  groupImportRows,
   selectIncludedRows,
 } from "../../../domain/stockImport/importPlan";
 import type { PreviewLocation, StockPreview } from "../../../domain/stockImport/stockPreview";
@@ -30,7 +30,7 @@ export function useImportPlan(preview: StockPreview): ImportPlan {
   const [initialChoices] = useState(() => createInitialChoices(preview));
   const [choices, setChoices] = useState(initialChoices);
   const [skippedKeys, setSkippedKeys] = useState<ReadonlySet<string>>(new Set());
-  const plannedRows = useMemo(() => planRows(preview.rows, choices), [preview, choices]);
+  const plannedRows = useMemo(() => groupImportRows(preview.rows, choices), [preview, choices]);
   const includedRows = useMemo(
     () => selectIncludedRows(plannedRows, skippedKeys),
     [plannedRows, skippedKeys],

@@ -80,7 +80,7 @@ test("the power filter refuses a maximum below the minimum", async () => {
   await user.type(screen.getByLabelText("Minimum"), "200");
   await user.type(screen.getByLabelText("Maximum"), "100", { submitEditing: true });
 
-  expect(await screen.findByText("Can't be below the minimum")).toBeOnTheScreen();
+  expect(await screen.findByText("Can't be below the minimum.")).toBeOnTheScreen();
 });
 
 test("a fixture that only the server has is added to the results as online only", async () => {

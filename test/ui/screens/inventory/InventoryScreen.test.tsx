@@ -87,7 +87,7 @@ describe("the form", () => {
       const { fill, press, getQueueState } = await openAddForm();
       await fill("Quantity", text);
       await press("Add to inventory");
-      expect(await screen.findByText("Enter a whole number from 0 to 9,999")).toBeOnTheScreen();
+      expect(await screen.findByText("Enter a whole number from 0 to 9,999.")).toBeOnTheScreen();
       expect(getQueueState().pendingCount).toBe(0);
     },
   );

@@ -37,7 +37,7 @@ describe("the Live calculator", () => {
 
   it("shows no address while a field is invalid", async () => {
     await renderCalculator({ "Start address": "513" });
-    expect(screen.getByRole("alert")).toHaveTextContent("Enter a whole number from 1 to 512");
+    expect(screen.getByRole("alert")).toHaveTextContent("Enter a whole number from 1 to 512.");
     expect(screen.queryByText("Next free address")).toBeNull();
   });
 
@@ -57,7 +57,7 @@ describe("stepping through a plan", () => {
   it("moves to the next unit when one is marked as set", async () => {
     const { user } = await renderWalkthrough();
     await user.press(screen.getByRole("button", { name: "Mark as set" }));
-    expect(await screen.findByText("Fixture 102")).toBeOnTheScreen();
+    expect(await screen.findByText("#102")).toBeOnTheScreen();
   });
 
   it("stays on the unit when its tick cannot be saved", async () => {
@@ -65,7 +65,7 @@ describe("stepping through a plan", () => {
     device.values.capacityBytes = 0;
     await user.press(screen.getByRole("button", { name: "Mark as set" }));
     await screen.findByText(/Couldn't save on this device/);
-    expect(screen.getByText("Fixture 101")).toBeOnTheScreen();
+    expect(screen.getByText("#101")).toBeOnTheScreen();
   });
 
   it("warns about a unit that overlaps another", async () => {

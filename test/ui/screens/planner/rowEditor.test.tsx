@@ -15,7 +15,7 @@ test("an invalid start address gets a message and leaves the plan unchanged", as
   await fillField("Start address", "513");
   await pressButton("Save");
 
-  expect(await screen.findByText("Enter a whole number from 1 to 512")).toBeVisible();
+  expect(await screen.findByText("Enter a whole number from 1 to 512.")).toBeVisible();
   expect(getStoredRows()).toEqual(plan.rows);
 });
 

@@ -43,7 +43,7 @@ const EXPORT_OPTIONS: readonly Option<CreateExport>[] = [
   {
     label: "Spreadsheet (CSV)",
     description: "A line for each unit",
-    icon: "file-table-outline",
+    icon: "file-delimited-outline",
     value: (plan, options) => ({
       format: "csv",
       baseName: `${plan.name} patch`,
