@@ -1,4 +1,5 @@
 import { UNIVERSE_SIZE } from "../dmx/address";
+import { fitsInUniverse } from "../dmx/unitLayout";
 import type { DipLayout } from "./dipLayout";
 import { encodeAddress, getMaxAddress, type OnSwitches } from "./dipSwitches";
 
@@ -29,9 +30,12 @@ export function parseDipAddress(text: string, layout: DipLayout): DipAddressResu
   return { isValid: true, address, onSwitches };
 }
 
-/** Returns a caution for an `address` that ten switches can select but no console can send. */
-export function getAddressNote(address: number): string | null {
-  return address > UNIVERSE_SIZE ? `A DMX universe ends at ${UNIVERSE_SIZE}.` : null;
+/** Returns a caution when the switches can select `address`, but a unit of `footprint` channels cannot use it. */
+export function getAddressNote(address: number, footprint: number): string | null {
+  if (fitsInUniverse(address, footprint)) return null;
+  return address > UNIVERSE_SIZE
+    ? `A DMX universe ends at ${UNIVERSE_SIZE}.`
+    : `${footprint} channels would end past ${UNIVERSE_SIZE}. Start that unit at 1 in the next universe.`;
 }
 
 /** Returns `address + step`, or null when the result is outside the range of `layout`. */

@@ -41,11 +41,20 @@ describe("parseDipAddress", () => {
 
 describe("getAddressNote", () => {
   it("notes for 600 that a universe ends at 512", () => {
-    expect(getAddressNote(600)).toBe("A DMX universe ends at 512.");
+    expect(getAddressNote(600, 1)).toBe("A DMX universe ends at 512.");
   });
 
-  it("has no note for 512", () => {
-    expect(getAddressNote(512)).toBeNull();
+  it.each([
+    [512, 1],
+    [493, 20],
+  ])("has no note for address %i with footprint %i", (address, footprint) => {
+    expect(getAddressNote(address, footprint)).toBeNull();
+  });
+
+  it("notes that 20 channels at 494 end past 512", () => {
+    expect(getAddressNote(494, 20)).toBe(
+      "20 channels would end past 512. Start that unit at 1 in the next universe.",
+    );
   });
 });
 

@@ -39,7 +39,7 @@ export function DipCalculator({ initialAddress, unitLabel, footprint }: DipCalcu
   const [stepSizeOverride, setStepSizeOverride] = useState(footprint);
   const stepSize = stepSizeOverride ?? rememberedStepSize;
   const { text, onSwitches, address, error, isRejected } = readDipEntry(entry, layout);
-  const note = address === null || isRejected ? null : getAddressNote(address);
+  const note = address === null || isRejected ? null : getAddressNote(address, stepSize);
 
   function toggleSwitch(switchNumber: number): void {
     device.haptics.play("selection");

@@ -54,6 +54,14 @@ describe("DIP Switch", () => {
     expect(await screen.findByDisplayValue("121")).toBeOnTheScreen();
   });
 
+  it("warns when a step reaches an address at which the unit does not fit", async () => {
+    const { user } = await renderApp({
+      route: { name: "DipSwitch", params: { address: 481, footprint: 20 } },
+    });
+    await user.press(screen.getByRole("button", { name: "Increase DMX address" }));
+    expect(await screen.findByText(/^20 channels would end past 512/)).toBeOnTheScreen();
+  });
+
   it("stops naming the unit once the address is changed", async () => {
     await renderApp({ route: { name: "DipSwitch", params: { address: 101, unitName: "Sharpy" } } });
     typeAddress("102");
