@@ -1,13 +1,14 @@
 import { HttpStatus, Injectable } from "@nestjs/common";
 import { eq } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
+import { BYTES_PER_MEGABYTE } from "../config/limits.js";
 import { Database } from "../database/Database.js";
 import { ApiError } from "../http/ApiError.js";
 import { addEtag, type CachedJson } from "../http/gzippedJson.js";
 import { brandDownloads } from "./catalogueTables.js";
 import { ClockReader } from "./ClockReader.js";
 
-const MAX_CACHED_BYTES = 48 * 1024 * 1024;
+const MAX_CACHED_BYTES = 48 * BYTES_PER_MEGABYTE;
 
 /** Keeps brand downloads in memory. The key includes the clock, so any process's publication expires them. */
 @Injectable()

@@ -22,7 +22,6 @@ const brandSchema = z
     deleted: z.boolean(),
   })
   .meta({ id: "Brand" });
-export type Brand = z.infer<typeof brandSchema>;
 
 const indexedBrandSchema = brandSchema
   .extend({
@@ -31,7 +30,6 @@ const indexedBrandSchema = brandSchema
     manualBytes: z.int().describe("Size of the brand's stored manuals."),
   })
   .meta({ id: "IndexedBrand" });
-export type IndexedBrand = z.infer<typeof indexedBrandSchema>;
 
 export const fixtureTypeSchema = z.enum(FIXTURE_TYPES).meta({ id: "FixtureType" });
 export const bodyShapeSchema = z.enum(BODY_SHAPES).meta({ id: "BodyShape" });

@@ -24,7 +24,7 @@ export const Actor = createParamDecorator(
 );
 
 @Injectable()
-export class CompanyGuard implements CanActivate {
+class CompanyGuard implements CanActivate {
   constructor(
     private readonly reflector: Reflector,
     private readonly access: CompanyAccess,

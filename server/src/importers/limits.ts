@@ -1,11 +1,10 @@
+import { BYTES_PER_MEGABYTE, formatMegabytes } from "../config/limits.js";
 import { ImportError } from "./ImportError.js";
 
-export const MEGABYTE = 1024 * 1024;
-
 /** Applies to `.qxf`, `.json` and `.xml` files, and to each entry read from a `.gdtf` archive. */
-export const MAX_DEFINITION_BYTES = 20 * MEGABYTE;
+export const MAX_DEFINITION_BYTES = 20 * BYTES_PER_MEGABYTE;
 /** A `.gdtf` archive also holds 3D models and gobo images, which are not read. */
-export const MAX_GDTF_BYTES = 100 * MEGABYTE;
+export const MAX_GDTF_BYTES = 100 * BYTES_PER_MEGABYTE;
 
 export const MAX_FOOTPRINT = 512;
 export const MAX_MODE_COUNT = 256;
@@ -26,6 +25,6 @@ export function assertWithinLimit(count: number, limit: number, subject: string)
 
 export function assertWithinSize(byteCount: number, maxBytes: number, subject: string): void {
   if (byteCount > maxBytes) {
-    throw new ImportError(`${subject} is larger than the limit of ${maxBytes / MEGABYTE} MB`);
+    throw new ImportError(`${subject} is larger than the limit of ${formatMegabytes(maxBytes)}`);
   }
 }

@@ -128,7 +128,6 @@ export const sourceRecordSchema = z
 
 export type SourceRecord = z.output<typeof sourceRecordSchema>;
 export type SourceMode = z.output<typeof modeSchema>;
-export type SourceChannel = z.output<typeof channelSchema>;
 export type ValueRange = z.output<typeof valueRangeSchema>;
 
 export function parseSourceRecord(value: unknown): SourceRecord {
