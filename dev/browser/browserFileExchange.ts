@@ -1,7 +1,7 @@
 import type { FilePicker, FileSharing, PdfExport } from "../../src/device/adapters";
 
-async function printPdf({ html, isLandscape }: PdfExport): Promise<Blob> {
-  const response = await fetch(isLandscape ? "/print?landscape" : "/print", { method: "POST", body: html });
+async function printPdf({ html }: PdfExport): Promise<Blob> {
+  const response = await fetch("/print", { method: "POST", body: html });
   if (!response.ok) throw new Error(`POST /print returned status ${response.status}`);
   return response.blob();
 }

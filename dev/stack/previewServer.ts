@@ -45,7 +45,7 @@ export async function startPreviewServer({
     createProxyMiddleware({ target: apiUrl, agent: new Agent({ keepAlive: true, timeout: 60_000 }) }),
   );
   application.post("/print", express.text({ limit: "100mb" }), async (request, response) => {
-    response.type("pdf").send(await printPdf(request.body, "landscape" in request.query));
+    response.type("pdf").send(await printPdf(request.body));
   });
   application.use("/pdfjs", express.static(path.dirname(require.resolve("pdfjs-dist"))));
   application.use(express.static(path.join(PROJECT_DIRECTORY, "dev/public")));

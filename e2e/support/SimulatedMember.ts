@@ -2,7 +2,7 @@ import type { PendingEdit } from "../../src/domain/inventory/edits";
 import type { InventoryFixture } from "../../src/domain/inventory/inventory";
 import { InventoryEditError } from "../../src/domain/inventory/InventoryEditError";
 import { StorageError } from "../../src/storage/StorageError";
-import { createCaptivePortalResponse } from "../../test/support/responses";
+import { createCaptivePortalResponse, dropConnection } from "../../test/support/responses";
 import { type HeadlessApp, launchHeadlessApp } from "./headlessApp";
 
 const LOCATION_NAMES = ["Warehouse", "Van", "Stage", "Repair"];
@@ -39,7 +39,7 @@ function pickItem<Item>(items: readonly Item[], choice: number): Item | undefine
 
 async function fetchAndLoseResponse(request: Request): Promise<Response> {
   await (await fetch(request)).arrayBuffer();
-  throw new TypeError("Network request failed");
+  return dropConnection();
 }
 
 /** One member's device in the simulation. It records every write that the app stored in its queue. */

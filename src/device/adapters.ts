@@ -53,7 +53,6 @@ export interface PdfExport {
   /** Without an extension. */
   readonly baseName: string;
   readonly html: string;
-  readonly isLandscape?: boolean;
 }
 
 export type FileExport = TextExport | PdfExport;

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import { StandInServer } from "../../dev/standInServer/StandInServer";
 import type { components } from "../../src/protocol/schema.generated";
-import { createErrorResponse, createJsonResponse } from "./responses";
+import { createErrorResponse, createJsonResponse, dropConnection } from "./responses";
 
 type Schemas = components["schemas"];
 
@@ -113,7 +113,7 @@ export class FakeAccountServer {
     this.interceptors.set(route, async (handle) => {
       this.interceptors.delete(route);
       await handle();
-      throw new TypeError("Network request failed");
+      return dropConnection();
     });
   }
 

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { DeviceAdapters, FileExport, PdfViewerProps, PickedFile } from "../../src/device/adapters";
 import { MemoryFileStorage } from "./MemoryFileStorage";
 import { MemoryValueStorage } from "./MemoryValueStorage";
+import { dropConnection } from "./responses";
 
 type Fetch = (request: Request) => Promise<Response>;
 
@@ -14,7 +15,7 @@ function addListener<T>(listeners: Set<T>, listener: T) {
 export class FakeDevice implements DeviceAdapters {
   apiBaseUrl = "http://rigbook.test";
   /** Answers requests while the device is connected. By default no server exists. */
-  handleRequest: Fetch = () => Promise.reject(new TypeError("Network request failed"));
+  handleRequest: Fetch = dropConnection;
   isConnected = true;
   clockSkewMs = 0;
   values = new MemoryValueStorage();
@@ -31,7 +32,7 @@ export class FakeDevice implements DeviceAdapters {
 
   readonly fetch: Fetch = async (request) => {
     this.requests.push(request);
-    if (!this.isConnected) throw new TypeError("Network request failed");
+    if (!this.isConnected) return dropConnection();
     return this.handleRequest(request);
   };
   files = new MemoryFileStorage(this.fetch);

@@ -62,7 +62,3 @@ export function relaunchCatalogue(app: CatalogueApp, { isConnected = true } = {}
   device.handleRequest = app.server.handleRequest;
   return launchCatalogue(app.server, device);
 }
-
-export function dropConnection(): Promise<Response> {
-  return Promise.reject(new TypeError("Network request failed"));
-}

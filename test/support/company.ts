@@ -23,8 +23,8 @@ export function createStockedServer(role: "owner" | "member" = "owner") {
 async function launchDevice(server: FakeCompanyServer, device: FakeDevice) {
   launchedDevices.push(device);
   const services = await createServices(device);
-  const synchronise = () => services.sync.requestSync();
-  await synchronise();
+  const requestSync = () => services.sync.requestSync();
+  await requestSync();
   // Offline, this resolves once the stored rows are read.
   await services.inventory.pullAll().catch(() => undefined);
   const getView = () => services.inventory.state.getSnapshot().view;
@@ -36,14 +36,14 @@ async function launchDevice(server: FakeCompanyServer, device: FakeDevice) {
     server,
     serverCompany: company,
     serverInventory: company?.inventory,
-    synchronise,
+    requestSync,
     getView,
     getRow: (locationId = "Warehouse", fixtureId = "Wash") => getView().findRow(locationId, fixtureId)!,
     getQueueState: () => services.writeQueue.state.getSnapshot(),
     listKeys: (part: string) => [...device.values.entries.keys()].filter((key) => key.includes(part)),
     reconnect: () => {
       device.setConnected(true);
-      return synchronise();
+      return requestSync();
     },
   };
 }

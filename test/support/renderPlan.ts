@@ -20,8 +20,6 @@ export async function renderPlan(rows: Partial<PlanRow>[], existingServices?: Se
     device,
     plan,
     getStoredRows: () => services.plans.getPlan(plan.id).rows,
-    pressButton: async (name: string | RegExp, role = "button") =>
-      user.press(await screen.findByRole(role, { name })),
     // A dialog can have the same name as its field, and comes first.
     fillField: async (label: string, text: string) =>
       user.paste((await screen.findAllByLabelText(label)).at(-1), text),

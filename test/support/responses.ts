@@ -23,3 +23,8 @@ export function stallRequest(request: Request) {
     request.signal.addEventListener("abort", () => reject(new Error("Aborted")));
   });
 }
+
+/** Rejects as `fetch` does when the connection is lost. */
+export function dropConnection(): Promise<Response> {
+  return Promise.reject(new TypeError("Network request failed"));
+}

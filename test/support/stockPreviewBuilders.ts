@@ -1,8 +1,8 @@
 import type { StockPreview } from "../../src/domain/stockImport/stockPreview";
-import { buildServerRow } from "./inventoryBuilders";
+import { buildInventoryFixture } from "./FakeInventory";
 
-export const WASH = buildServerRow(["Van", "Wash", 0]).fixture;
-export const SPOT = buildServerRow(["Van", "Spot", 0]).fixture;
+export const WASH = buildInventoryFixture("Wash");
+export const SPOT = buildInventoryFixture("Spot");
 
 /** 4 Wash and 2 of the misspelt "Spott" at Van, and 1 Wash without a location. */
 export function buildPreview(): StockPreview {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { DeviceAdapters } from "../../device/adapters";
-import { ObservableState, type Observable, type Unsubscribe } from "../../domain/state/ObservableState";
+import { ObservableState, type Observable } from "../../domain/state/ObservableState";
 import type { DocumentStorage } from "../../storage/DocumentStorage";
 import { StoredDocument } from "../../storage/StoredDocument";
 import { CoalescedTask } from "./CoalescedTask";
@@ -18,7 +18,7 @@ export class SyncService {
   readonly lastSyncAt: StoredDocument<number | null>;
   private readonly tasks: CoalescedTask[] = [];
   private readonly pendingCounts: Observable<number>[] = [];
-  private subscriptions: Unsubscribe[] = [];
+
   private latestRunNumber = 0;
 
   constructor(
@@ -46,17 +46,11 @@ export class SyncService {
 
   /** The first network report triggers the launch sync. */
   start(): void {
-    this.subscriptions = [
-      this.device.events.subscribeToNetwork((isConnected) => {
-        this.isOnline.setSnapshot(isConnected);
-        void this.requestSync();
-      }),
-      this.device.events.subscribeToForeground(() => void this.requestSync()),
-    ];
-  }
-
-  stop(): void {
-    for (const unsubscribe of this.subscriptions) unsubscribe();
+    this.device.events.subscribeToNetwork((isConnected) => {
+      this.isOnline.setSnapshot(isConnected);
+      void this.requestSync();
+    });
+    this.device.events.subscribeToForeground(() => void this.requestSync());
   }
 
   /** Never rejects: the outcome is in `phase`. Does nothing without a network. */

@@ -11,7 +11,7 @@ const FILE_TYPES = {
   pdf: { mimeType: "application/pdf", UTI: "com.adobe.pdf" },
 } as const;
 
-const A4_POINTS = { shortSide: 595, longSide: 842 };
+const A4_POINTS = { width: 595, height: 842 };
 /** iOS takes margins from this option; Android takes them from the page's `@page` rule. */
 const MARGIN_POINTS = { top: 40, right: 34, bottom: 40, left: 34 };
 /** Without it, Android scales the printed text by the device's font size setting. */
@@ -22,14 +22,10 @@ const exportDirectory = new Directory(Paths.cache, "exports");
 /** Where expo-document-picker puts its copies on both platforms. */
 const pickedFileDirectory = new Directory(Paths.cache, "DocumentPicker");
 
-async function printPdf({ html, isLandscape }: PdfExport, destination: File): Promise<void> {
-  const { shortSide, longSide } = A4_POINTS;
-  const pageSize = isLandscape
-    ? { width: longSide, height: shortSide }
-    : { width: shortSide, height: longSide };
+async function printPdf({ html }: PdfExport, destination: File): Promise<void> {
   const { uri } = await printToFileAsync({
     html,
-    ...pageSize,
+    ...A4_POINTS,
     margins: MARGIN_POINTS,
     textZoom: TEXT_ZOOM_PERCENT,
   });

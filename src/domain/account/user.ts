@@ -2,7 +2,7 @@ import { z } from "zod";
 import { createTextSchema } from "../forms/text";
 
 export const SIGN_IN_CODE_LENGTH = 6;
-export const MAX_DISPLAY_NAME_LENGTH = 80;
+const MAX_DISPLAY_NAME_LENGTH = 80;
 const MAX_EMAIL_LENGTH = 254;
 
 export const userSchema = z.object({ id: z.string(), email: z.string(), displayName: z.string() }).readonly();

@@ -1,10 +1,6 @@
 import { StandInCatalogue } from "../../../dev/standInServer/StandInCatalogue";
-import {
-  dropConnection,
-  launchCatalogue,
-  launchWithEverything,
-  relaunchCatalogue,
-} from "../../support/catalogue";
+import { launchCatalogue, launchWithEverything, relaunchCatalogue } from "../../support/catalogue";
+import { dropConnection } from "../../support/responses";
 
 /** Syncs, then checks that a further sync has nothing left to fetch. */
 async function syncCompletely(app) {

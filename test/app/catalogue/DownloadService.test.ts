@@ -1,10 +1,10 @@
+import { launchCatalogue, launchWithEverything, relaunchCatalogue } from "../../support/catalogue";
 import {
+  createCaptivePortalResponse,
+  createErrorResponse,
   dropConnection,
-  launchCatalogue,
-  launchWithEverything,
-  relaunchCatalogue,
-} from "../../support/catalogue";
-import { createCaptivePortalResponse, createErrorResponse, stallRequest } from "../../support/responses";
+  stallRequest,
+} from "../../support/responses";
 import { waitUntil } from "../../support/waitUntil";
 
 /** Starts downloading everything, and resolves once only Martin's request is still unanswered. */

@@ -82,7 +82,7 @@ describe("a removed member", () => {
   test("gets the inventory back on joining again", async () => {
     const app = await launchAfterRemoval();
     app.server.companiesById.set(COMPANY_ID, app.serverCompany);
-    await app.synchronise();
+    await app.requestSync();
     await app.companies.select(COMPANY_ID);
     expect(app.getRow().quantity).toBe(10);
   });

@@ -45,7 +45,7 @@ describe("counting", () => {
     for (let round = 0; round < 10; round += 1) {
       await Promise.all([app.writeQueue.flush(), app.inventory.pull(), tapRepeatedly(app, 1, 3)]);
     }
-    await app.synchronise();
+    await app.requestSync();
     expect(app.serverInventory.getQuantity("Warehouse", "Wash")).toBe(40);
   });
 
@@ -99,7 +99,7 @@ describe("adding and editing", () => {
     app.serverInventory.setRow("Warehouse", "Wash", 8);
     await app.reconnect();
     await app.inventoryEdits.updateRow(seenRow, { quantity: 5, notes: "" });
-    await app.synchronise();
+    await app.requestSync();
     expect(app.serverInventory.writes).toMatchObject([{ quantity: 5, base: { quantity: 10 } }]);
   });
 

@@ -11,6 +11,7 @@ import {
   createCaptivePortalResponse,
   createErrorResponse,
   createJsonResponse,
+  dropConnection,
 } from "../../support/responses";
 import { storeSession } from "../../support/signedInDevice";
 import { waitUntil } from "../../support/waitUntil";
@@ -31,7 +32,7 @@ async function launchWithQueuedMove() {
 function loseUploadResponses(app: CompanyApp) {
   app.device.handleRequest = async (request) => {
     const response = await app.server.handleRequest(request);
-    if (request.method === "PUT") throw new TypeError("Network request failed");
+    if (request.method === "PUT") return dropConnection();
     return response;
   };
 }
@@ -70,7 +71,7 @@ test("a flush on full storage keeps the edit pending until there is room", async
   await app.reconnect();
   expect(app.getRow()).toMatchObject({ quantity: 7, pendingSync: true });
   app.device.values.capacityBytes = Infinity;
-  await app.synchronise();
+  await app.requestSync();
   expect(app.getRow()).toMatchObject({ quantity: 7, pendingSync: false });
 });
 

@@ -40,7 +40,7 @@ describe("reading", () => {
   test("a colleague's deletion removes the row", async () => {
     const app = await launchCompany();
     app.serverInventory.setRow("Warehouse", "Wash", null);
-    await app.synchronise();
+    await app.requestSync();
     expect(app.getRow()).toBeUndefined();
   });
 
@@ -57,14 +57,14 @@ describe("reading", () => {
     const app = await launchCompany();
     app.serverCompany.inventory = new FakeInventory();
     app.serverCompany.inventory.setRow("Warehouse", "Spot", 1);
-    await app.synchronise();
+    await app.requestSync();
     expect((await relaunchCompany(app)).getView().getTotals()).toEqual({ unitCount: 1, rowCount: 1 });
   });
 
   test("a damaged stored page is downloaded again", async () => {
     const app = await launchCompany();
     app.serverInventory.setRow("Van", "Spot", 1);
-    await app.synchronise();
+    await app.requestSync();
     app.device.values.entries.set(app.listKeys("/log/")[0], "{broken");
     expect((await relaunchCompany(app, { isConnected: true })).getView().getTotals().unitCount).toBe(17);
   });
@@ -110,7 +110,7 @@ describe("conflicts", () => {
     const app = await launchCompany();
     app.serverInventory.setRow("Warehouse", "Wash", 8);
     app.serverInventory.conflicts = [buildConflict({ type: "overwritten" })];
-    await app.synchronise();
+    await app.requestSync();
     expect(listConflicts(app)).toMatchObject([{ type: "overwritten" }]);
   });
 });
@@ -148,7 +148,7 @@ describe("a refused move", () => {
     const app = await launchAfterRefusedMove();
     app.serverInventory.getOutcome = () => undefined;
     await app.writeQueue.retry(app.getQueueState().failed[0].id);
-    await app.synchronise();
+    await app.requestSync();
     expect(app.serverInventory.getQuantity("Van", "Wash")).toBe(5);
   });
 });

@@ -1,10 +1,5 @@
-import {
-  dropConnection,
-  launchCatalogue,
-  launchWithEverything,
-  relaunchCatalogue,
-} from "../../support/catalogue";
-import { createCaptivePortalResponse, stallRequest } from "../../support/responses";
+import { launchCatalogue, launchWithEverything, relaunchCatalogue } from "../../support/catalogue";
+import { createCaptivePortalResponse, dropConnection, stallRequest } from "../../support/responses";
 import { waitUntil } from "../../support/waitUntil";
 
 async function launchWithMedia() {

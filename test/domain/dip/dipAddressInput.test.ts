@@ -1,8 +1,6 @@
 import { getAddressNote, parseDipAddress, stepAddress } from "../../../src/domain/dip/dipAddressInput";
-import { setLayoutOption, STANDARD_DIP_LAYOUT } from "../../../src/domain/dip/dipLayout";
-
-const NINE = STANDARD_DIP_LAYOUT;
-const TEN = { ...NINE, switchCount: 10 };
+import { setLayoutOption } from "../../../src/domain/dip/dipLayout";
+import { NINE, TEN } from "../../support/dipLayouts";
 
 describe("parseDipAddress", () => {
   it("accepts an address with leading zeros, as printed on a patch sheet", () => {

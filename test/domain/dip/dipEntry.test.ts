@@ -5,11 +5,7 @@ import {
   toggleEntrySwitch,
   typeAddress,
 } from "../../../src/domain/dip/dipEntry";
-import { setLayoutOption, STANDARD_DIP_LAYOUT } from "../../../src/domain/dip/dipLayout";
-
-const NINE = STANDARD_DIP_LAYOUT;
-const TEN = { ...NINE, switchCount: 10 };
-const FUNCTION_SWITCH = setLayoutOption(NINE, "hasFunctionSwitch", true);
+import { FUNCTION_SWITCH, NINE, TEN } from "../../support/dipLayouts";
 
 function typeTexts(entry, texts, layout = NINE) {
   return texts.reduce((current, text) => typeAddress(current, text, layout), entry);

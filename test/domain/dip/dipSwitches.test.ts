@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { setLayoutOption, STANDARD_DIP_LAYOUT } from "../../../src/domain/dip/dipLayout";
+import { setLayoutOption } from "../../../src/domain/dip/dipLayout";
 import {
   decodeAddress,
   describeSwitches,
@@ -8,10 +8,8 @@ import {
   getMaxAddress,
   toggleSwitch,
 } from "../../../src/domain/dip/dipSwitches";
+import { FUNCTION_SWITCH, NINE, TEN } from "../../support/dipLayouts";
 
-const NINE = STANDARD_DIP_LAYOUT;
-const TEN = { ...NINE, switchCount: 10 };
-const FUNCTION_SWITCH = setLayoutOption(NINE, "hasFunctionSwitch", true);
 const FROM_ZERO = { ...NINE, countsFromZero: true };
 
 const ALL_LAYOUTS = ["isRightToLeft", "isOnDown", "countsFromZero"].reduce(

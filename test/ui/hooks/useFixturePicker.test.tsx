@@ -1,10 +1,11 @@
-import { act, renderHook, screen, userEvent } from "@testing-library/react-native";
+import { act, renderHook, screen } from "@testing-library/react-native";
 import { loadAsync as loadFonts } from "expo-font";
 import { DialogProvider } from "../../../src/ui/components/dialogs/DialogProvider";
 import { useFixturePicker } from "../../../src/ui/hooks/useFixturePicker";
 import { ServicesContext } from "../../../src/ui/hooks/useServices";
 import { FONT_ASSETS } from "../../../src/ui/theme/fontAssets";
 import { launchCatalogue } from "../../support/catalogue";
+import { pressButton } from "../../support/pressButton";
 
 /** Opens the picker offline, with only Martin downloaded. */
 async function openPicker(method) {
@@ -22,10 +23,6 @@ async function openPicker(method) {
   let pick;
   await act(async () => void (pick = result.current[method]()));
   return { pick };
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 test("a picked fixture comes with its modes", async () => {

@@ -3,7 +3,7 @@ import { RESEND_DELAY_SECONDS } from "../../../../src/ui/screens/account/SignInC
 import { AccountDevice, OWNER_EMAIL } from "../../../support/AccountDevice";
 import { FakeAccountServer, VALID_CODE } from "../../../support/FakeAccountServer";
 import { renderApp } from "../../../support/renderApp";
-import { createJsonResponse } from "../../../support/responses";
+import { createJsonResponse, dropConnection } from "../../../support/responses";
 
 let server: FakeAccountServer;
 beforeEach(() => {
@@ -25,7 +25,7 @@ test("a malformed address is reported beside the field", async () => {
 });
 
 test("an unreachable server is reported beside the field", async () => {
-  server.interceptors.set("POST /auth/code", () => Promise.reject(new TypeError("Network request failed")));
+  server.interceptors.set("POST /auth/code", dropConnection);
   await submitEmail();
   expect(await screen.findByText(/Can't reach Rigbook/)).toBeVisible();
 });

@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { createBrandRows } from "../../../../src/ui/screens/brands/brandRows";
-import { dropConnection, launchCatalogue } from "../../../support/catalogue";
+import { launchCatalogue } from "../../../support/catalogue";
 import { renderApp } from "../../../support/renderApp";
+import { dropConnection } from "../../../support/responses";
 
 test("a fresh install lists the server's brands from A to Z with their counts", async () => {
   await renderApp({ services: await launchCatalogue(), tab: "Brands" });

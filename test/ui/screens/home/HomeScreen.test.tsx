@@ -1,17 +1,17 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 import { launchCatalogue, launchWithEverything } from "../../../support/catalogue";
+import { pressButton } from "../../../support/pressButton";
 import { renderApp } from "../../../support/renderApp";
 
 async function renderHome(app) {
   const { user } = await renderApp({ services: app, tab: "Fixtures" });
-  const pressButton = async (name) => user.press(await screen.findByRole("button", { name }));
   const typeSearch = (text) => user.type(screen.getByRole("searchbox", { name: "Search fixtures" }), text);
-  return { user, pressButton, typeSearch };
+  return { user, typeSearch };
 }
 
 test("one tap on the empty Home downloads the catalogue", async () => {
-  const { pressButton } = await renderHome(await launchCatalogue());
+  await renderHome(await launchCatalogue());
 
   await pressButton("Download everything");
 
@@ -35,7 +35,7 @@ test("results for a corrected spelling say that they are not exact", async () =>
 });
 
 test("Clear filters leaves the no-match state", async () => {
-  const { typeSearch, pressButton } = await renderHome(await launchWithEverything());
+  const { typeSearch } = await renderHome(await launchWithEverything());
   await typeSearch("zzzz");
   await screen.findByText("No fixtures match");
 
@@ -45,7 +45,7 @@ test("Clear filters leaves the no-match state", async () => {
 });
 
 test("the type filter keeps fixtures of that type", async () => {
-  const { pressButton } = await renderHome(await launchWithEverything());
+  await renderHome(await launchWithEverything());
 
   await pressButton("Filter by type");
   await pressButton("PAR");
@@ -54,7 +54,7 @@ test("the type filter keeps fixtures of that type", async () => {
 });
 
 test("the footprint filter keeps fixtures with a mode of that size", async () => {
-  const { user, pressButton } = await renderHome(await launchWithEverything());
+  const { user } = await renderHome(await launchWithEverything());
 
   await pressButton("Filter by footprint");
   await user.type(screen.getByLabelText("Number of channels"), "16", { submitEditing: true });
@@ -64,7 +64,7 @@ test("the footprint filter keeps fixtures with a mode of that size", async () =>
 });
 
 test("the power filter takes a typed range", async () => {
-  const { user, pressButton } = await renderHome(await launchWithEverything());
+  const { user } = await renderHome(await launchWithEverything());
 
   await pressButton("Filter by power");
   await user.type(screen.getByLabelText("Minimum"), "100");
@@ -74,7 +74,7 @@ test("the power filter takes a typed range", async () => {
 });
 
 test("the power filter refuses a maximum below the minimum", async () => {
-  const { user, pressButton } = await renderHome(await launchWithEverything());
+  const { user } = await renderHome(await launchWithEverything());
 
   await pressButton("Filter by power");
   await user.type(screen.getByLabelText("Minimum"), "200");

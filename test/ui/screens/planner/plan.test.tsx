@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { FakeDevice } from "../../../support/FakeDevice";
 import { createServices } from "../../../../src/app/createServices";
+import { pressButton } from "../../../support/pressButton";
 import { renderApp } from "../../../support/renderApp";
 import { renderPlan } from "../../../support/renderPlan";
 
@@ -15,7 +16,7 @@ test("the totals say how many fixtures have no figure", async () => {
 });
 
 test("auto-address uses the starting universe and the gap", async () => {
-  const { pressButton, fillField, getStoredRows } = await renderPlan([{}, {}]);
+  const { fillField, getStoredRows } = await renderPlan([{}, {}]);
 
   await pressButton("Auto-address");
   await fillField("Starting universe", "3");
@@ -26,7 +27,7 @@ test("auto-address uses the starting universe and the gap", async () => {
 });
 
 test("a failed auto-address says so in its dialog", async () => {
-  const { device, pressButton } = await renderPlan([{}, {}]);
+  const { device } = await renderPlan([{}, {}]);
   device.values.capacityBytes = 0;
 
   await pressButton("Auto-address");
@@ -36,7 +37,7 @@ test("a failed auto-address says so in its dialog", async () => {
 });
 
 test("a row moves up in the order", async () => {
-  const { pressButton, getStoredRows } = await renderPlan([{ fixtureName: "Spot" }, { fixtureName: "Wash" }]);
+  const { getStoredRows } = await renderPlan([{ fixtureName: "Spot" }, { fixtureName: "Wash" }]);
 
   await pressButton("Plan options");
   await pressButton("Reorder rows");
@@ -46,7 +47,7 @@ test("a row moves up in the order", async () => {
 });
 
 test("a unit opens DIP Switch at its address", async () => {
-  const { pressButton } = await renderPlan([{ quantity: 2, startAddress: 21 }]);
+  await renderPlan([{ quantity: 2, startAddress: 21 }]);
 
   await pressButton(/^Units and DIP switches/);
   await pressButton(/^Unit 2 .*1\/037/);
@@ -55,7 +56,7 @@ test("a unit opens DIP Switch at its address", async () => {
 });
 
 test("a lower voltage needs more circuits", async () => {
-  const { pressButton, fillField } = await renderPlan([{ quantity: 2, powerW: 1000 }]);
+  const { fillField } = await renderPlan([{ quantity: 2, powerW: 1000 }]);
   await pressButton(/^Power by circuit/);
 
   await pressButton(/^Voltage/);
@@ -66,7 +67,7 @@ test("a lower voltage needs more circuits", async () => {
 });
 
 test("a plan can be renamed", async () => {
-  const { pressButton, fillField } = await renderPlan([]);
+  const { fillField } = await renderPlan([]);
 
   await pressButton("Plan options");
   await pressButton("Rename");
@@ -77,7 +78,7 @@ test("a plan can be renamed", async () => {
 });
 
 test("deleting the only plan returns to the empty Planner", async () => {
-  const { pressButton } = await renderPlan([{}]);
+  await renderPlan([{}]);
 
   await pressButton("Plan options");
   await pressButton("Delete plan");
@@ -87,7 +88,7 @@ test("deleting the only plan returns to the empty Planner", async () => {
 });
 
 test("a failed export says so", async () => {
-  const { device, pressButton } = await renderPlan([{}]);
+  const { device } = await renderPlan([{}]);
   device.sharing.shareFile = () => Promise.reject(new Error("No space left on device"));
 
   await pressButton("Export");
@@ -97,7 +98,7 @@ test("a failed export says so", async () => {
 });
 
 test("a PDF of more than 10,000 units is refused, naming the limit", async () => {
-  const { pressButton } = await renderPlan(
+  await renderPlan(
     Array.from({ length: 11 }, (_, index) => ({ quantity: 999, isSameAddress: true, universe: index + 1 })),
   );
 
@@ -120,7 +121,7 @@ test("plans that fail to load can be retried", async () => {
 });
 
 test("closing a dialog with typed text asks first", async () => {
-  const { pressButton, fillField } = await renderPlan([]);
+  const { fillField } = await renderPlan([]);
   await pressButton("Add fixtures");
   await pressButton(/^Custom fixture/);
 

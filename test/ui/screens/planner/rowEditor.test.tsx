@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { createFixtureSnapshot } from "../../../../src/domain/dmx/fixtureSnapshot";
 import { launchWithEverything } from "../../../support/catalogue";
+import { pressButton } from "../../../support/pressButton";
 import { renderPlan } from "../../../support/renderPlan";
 
 async function openFirstRow(rows, services?) {
@@ -10,7 +11,7 @@ async function openFirstRow(rows, services?) {
 }
 
 test("an invalid start address gets a message and leaves the plan unchanged", async () => {
-  const { plan, fillField, pressButton, getStoredRows } = await openFirstRow([{}]);
+  const { plan, fillField, getStoredRows } = await openFirstRow([{}]);
 
   await fillField("Start address", "513");
   await pressButton("Save");
@@ -20,7 +21,7 @@ test("an invalid start address gets a message and leaves the plan unchanged", as
 });
 
 test("a first unit that would end past 512 is offered the nearest valid address", async () => {
-  const { fillField, pressButton, getStoredRows } = await openFirstRow([{}]);
+  const { fillField, getStoredRows } = await openFirstRow([{}]);
 
   await fillField("Start address", "500");
   await pressButton("Use 1/497");
@@ -30,7 +31,7 @@ test("a first unit that would end past 512 is offered the nearest valid address"
 });
 
 test("an overlapping row is offered the next free address", async () => {
-  const { pressButton, getStoredRows } = await openFirstRow([{}, { quantity: 2 }]);
+  const { getStoredRows } = await openFirstRow([{}, { quantity: 2 }]);
 
   await pressButton("Use 1/033");
   await pressButton("Save");
@@ -39,7 +40,7 @@ test("an overlapping row is offered the next free address", async () => {
 });
 
 test("leaving with unsaved edits asks first", async () => {
-  const { fillField, pressButton } = await openFirstRow([{}]);
+  const { fillField } = await openFirstRow([{}]);
 
   await fillField("Position", "LX1");
   await pressButton("Back");
@@ -48,7 +49,7 @@ test("leaving with unsaved edits asks first", async () => {
 });
 
 test("a removed row comes back with Undo", async () => {
-  const { plan, pressButton, getStoredRows } = await openFirstRow([{}]);
+  const { plan, getStoredRows } = await openFirstRow([{}]);
   await pressButton("Remove row");
   await pressButton("Remove");
   await screen.findByText("No fixtures yet");
@@ -60,7 +61,7 @@ test("a removed row comes back with Undo", async () => {
 });
 
 test("a duplicated row appears at the next free address", async () => {
-  const { pressButton } = await openFirstRow([{}]);
+  await openFirstRow([{}]);
 
   await pressButton(/^Duplicate row/);
 
@@ -76,7 +77,7 @@ describe("a row of a catalogue fixture", () => {
   }
 
   test("keeps its address when its mode is changed", async () => {
-    const { pressButton, getStoredRows } = await openSharpyRow({});
+    const { getStoredRows } = await openSharpyRow({});
 
     await pressButton(/^Mode/);
     await pressButton(/^Vector/, "radio");
@@ -93,7 +94,7 @@ describe("a row of a catalogue fixture", () => {
   });
 
   test("adopts the catalogue's footprint on request", async () => {
-    const { pressButton, getStoredRows } = await openSharpyRow({ footprint: 14 });
+    const { getStoredRows } = await openSharpyRow({ footprint: 14 });
 
     await pressButton("Update from the catalogue");
     await pressButton("Save");

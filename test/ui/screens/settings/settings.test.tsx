@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import type { TextExport } from "../../../../src/device/adapters";
 import { AccountDevice, OWNER_EMAIL } from "../../../support/AccountDevice";
 import { FakeAccountServer } from "../../../support/FakeAccountServer";
+import { pressButton } from "../../../support/pressButton";
 import { renderApp } from "../../../support/renderApp";
 import { createJsonResponse } from "../../../support/responses";
 
@@ -13,23 +14,19 @@ beforeEach(async () => {
   app = await AccountDevice.launch(server, OWNER_EMAIL);
 });
 
-async function openScreen(name: "Settings" | "Support" | "DataCredits", params?: object) {
-  const { user } = await renderApp({ services: app.services, route: { name, params } });
-  // A dialog's button follows the screen's in the tree.
-  const pressButton = async (name: string | RegExp) =>
-    user.press((await screen.findAllByRole("button", { name })).at(-1)!);
-  return { user, pressButton };
+function openScreen(name: "Settings" | "Support" | "DataCredits", params?: object) {
+  return renderApp({ services: app.services, route: { name, params } });
 }
 
 async function exportData() {
-  const { pressButton } = await openScreen("Settings");
+  await openScreen("Settings");
   await pressButton(/^Export my data/);
   await waitFor(() => expect(app.device.sharedFiles).toHaveLength(1));
   return JSON.parse((app.device.sharedFiles[0] as TextExport).text);
 }
 
 test("the display name can be changed", async () => {
-  const { user, pressButton } = await openScreen("Settings");
+  const { user } = await openScreen("Settings");
   await pressButton("Edit display name");
   await user.paste(await screen.findByLabelText("Your name"), "Chief LX");
   await pressButton("Save");
@@ -53,7 +50,7 @@ test("imperial units can be chosen", async () => {
 test("signing out warns about unsent changes", async () => {
   app.device.setConnected(false);
   await app.createPlan("Tour");
-  const { pressButton } = await openScreen("Settings");
+  await openScreen("Settings");
   await pressButton(/^Sign out/);
   expect(await screen.findByText("1 change not sent yet")).toBeVisible();
   expect(app.user).not.toBeNull();
@@ -62,7 +59,7 @@ test("signing out warns about unsent changes", async () => {
 test("a sole owner is told which company to hand over", async () => {
   const refusal = { code: "sole_owner", message: "", details: { companies: [{ name: "Example Hire" }] } };
   server.interceptors.set("DELETE /account", async () => createJsonResponse(refusal, 409));
-  const { pressButton } = await openScreen("Settings");
+  await openScreen("Settings");
   await pressButton("Delete account");
   await screen.findByText("Delete your account?");
   await pressButton("Delete account");
@@ -86,7 +83,7 @@ test("without an account the export holds the device's plans", async () => {
 });
 
 test("the data credits link to each licence", async () => {
-  const { pressButton } = await openScreen("DataCredits");
+  await openScreen("DataCredits");
   await pressButton("Apache licence 2.0");
   expect(app.device.openedUrls).toEqual(["https://www.apache.org/licenses/LICENSE-2.0"]);
 });
@@ -95,7 +92,7 @@ describe("the support form", () => {
   const ticket = { subject: "Missing manual", message: "Please add the manual." };
 
   test("sends a prefilled request", async () => {
-    const { pressButton } = await openScreen("Support", ticket);
+    await openScreen("Support", ticket);
     await pressButton("Send");
     await waitFor(() =>
       expect([...server.getAccount(OWNER_EMAIL).ticketsById.values()]).toMatchObject([ticket]),
@@ -103,7 +100,7 @@ describe("the support form", () => {
   });
 
   test("reports an empty message beside the field", async () => {
-    const { pressButton } = await openScreen("Support", { subject: ticket.subject });
+    await openScreen("Support", { subject: ticket.subject });
     await pressButton("Send");
     expect(await screen.findByText("Tell us how we can help.")).toBeVisible();
   });
@@ -117,14 +114,14 @@ describe("the support form", () => {
 
   test("keeps the text when the request cannot be stored", async () => {
     app.device.values.capacityBytes = 0;
-    const { pressButton } = await openScreen("Support", ticket);
+    await openScreen("Support", ticket);
     await pressButton("Send");
     await screen.findByText(/Couldn't save on this device/);
     expect(screen.getByLabelText("Message")).toHaveDisplayValue(ticket.message);
   });
 
   test("asks before discarding typed text", async () => {
-    const { user, pressButton } = await openScreen("Support");
+    const { user } = await openScreen("Support");
     await user.paste(screen.getByLabelText("Message"), ticket.message);
     await pressButton("Back");
     expect(await screen.findByText("Discard changes?")).toBeVisible();
