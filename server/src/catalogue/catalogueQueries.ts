@@ -1,6 +1,11 @@
 import { asc, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
-import type { Database, QueryRunner, Transaction } from "../database/Database.js";
+import {
+  type Database,
+  type QueryRunner,
+  READ_ONLY_SNAPSHOT,
+  type Transaction,
+} from "../database/Database.js";
 import { getSingleRow } from "../database/getSingleRow.js";
 import type { CatalogueIndex } from "./catalogueSchemas.js";
 import { brandDownloads, brands, catalogueClock, fixtureContents, fixtures } from "./catalogueTables.js";
@@ -21,10 +26,10 @@ export function readSnapshot<Result>(
   database: Database,
   read: (transaction: Transaction, clock: Date) => Promise<Result>,
 ): Promise<Result> {
-  return database.transaction(async (transaction) => read(transaction, await readClock(transaction)), {
-    isolationLevel: "repeatable read",
-    accessMode: "read only",
-  });
+  return database.transaction(
+    async (transaction) => read(transaction, await readClock(transaction)),
+    READ_ONLY_SNAPSHOT,
+  );
 }
 
 export async function readClock(runner: QueryRunner): Promise<Date> {

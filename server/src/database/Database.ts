@@ -5,6 +5,12 @@ import { Pool } from "pg";
 const CASING = "snake_case";
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+/** Every query of such a transaction reads the same snapshot. */
+export const READ_ONLY_SNAPSHOT: PgTransactionConfig = {
+  isolationLevel: "repeatable read",
+  accessMode: "read only",
+};
+
 export type Transaction = Parameters<Parameters<NodePgDatabase["transaction"]>[0]>[0];
 /** Runs queries either on the pool or inside the caller's transaction. */
 export type QueryRunner = Database | Transaction;

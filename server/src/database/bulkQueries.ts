@@ -1,5 +1,4 @@
 import { type Column, getTableColumns, type SQL, sql } from "drizzle-orm";
-import { toSnakeCase } from "drizzle-orm/casing";
 import type { PgTable } from "drizzle-orm/pg-core";
 
 /** Like `inArray`, with one parameter for any number of values. */
@@ -13,14 +12,4 @@ export function unnestRows<Table extends PgTable>(table: Table, rows: readonly T
     ([key, column]) => sql`${sql.param(rows.map((row) => row[key]))}::${sql.raw(column.getSQLType())}[]`,
   );
   return sql`select * from unnest(${sql.join(arrays, sql`, `)})`;
-}
-
-/** The `set` of an upsert that replaces every column with the incoming row's value. */
-export function selectExcludedColumns(table: PgTable): Record<string, SQL> {
-  return Object.fromEntries(
-    Object.keys(getTableColumns(table)).map((key) => [
-      key,
-      sql`excluded.${sql.identifier(toSnakeCase(key))}`,
-    ]),
-  );
 }

@@ -2,7 +2,7 @@ import { Injectable } from "@nestjs/common";
 import { and, between, eq, gt, lt, not, sql } from "drizzle-orm";
 import { type CompanyActor, createNotAMemberError } from "../companies/CompanyAccess.js";
 import { companies } from "../companies/companyTables.js";
-import { Database, type Transaction } from "../database/Database.js";
+import { Database, READ_ONLY_SNAPSHOT, type Transaction } from "../database/Database.js";
 import type { HistoryPage, HistoryQuery } from "./historySchemas.js";
 import { formatCursor, type InventoryCursor, parseCursor } from "./inventoryCursor.js";
 import { selectConflicts, selectHistory, selectItems, selectLocations } from "./inventoryQueries.js";
@@ -64,10 +64,10 @@ export class InventoryReadService {
   constructor(private readonly database: Database) {}
 
   getChanges(actor: CompanyActor, since?: string): Promise<InventoryPage> {
-    return this.database.transaction((transaction) => selectPage(transaction, actor, since), {
-      isolationLevel: "repeatable read",
-      accessMode: "read only",
-    });
+    return this.database.transaction(
+      (transaction) => selectPage(transaction, actor, since),
+      READ_ONLY_SNAPSHOT,
+    );
   }
 
   listLocations(companyId: string): Promise<Location[]> {

@@ -5,7 +5,7 @@ import {
   MAX_NOTES_LENGTH,
   MAX_QUANTITY,
 } from "../config/limits.js";
-import { idSchema } from "../http/commonSchemas.js";
+import { idSchema, timestampSchema } from "../http/commonSchemas.js";
 import { inventoryConflictSchema, inventoryItemSchema, locationSchema } from "./inventorySchemas.js";
 
 export const quantitySchema = z.int().min(0).max(MAX_QUANTITY);
@@ -19,7 +19,7 @@ const writeBaseSchema = z
 export type WriteBase = z.infer<typeof writeBaseSchema>;
 
 const baseSchema = writeBaseSchema.nullish();
-const commonFields = { operationId: idSchema, updatedAt: z.iso.datetime({ offset: true }) };
+const commonFields = { operationId: idSchema, updatedAt: timestampSchema };
 const rowFields = { ...commonFields, fixtureId: idSchema, locationId: idSchema, base: baseSchema };
 
 const inventoryWriteSchema = z

@@ -69,8 +69,9 @@ function planLocationName(
   edit: EditOfType<"create_location" | "rename_location">,
 ): EditPlan {
   const { locationId, name } = edit;
-  const namesake = view.findLocationByName(name);
-  if (namesake && namesake.id !== locationId) throw new InventoryEditError("location_name_taken");
+  const sameNameLocation = view.findLocationByName(name);
+  if (sameNameLocation && sameNameLocation.id !== locationId)
+    throw new InventoryEditError("location_name_taken");
   const description =
     edit.type === "create_location"
       ? `Add the location ${name}`

@@ -75,7 +75,7 @@ describe("edits", () => {
 });
 
 describe("locations", () => {
-  test("pending rows follow their location when the server merges it into a namesake", () => {
+  test("pending rows follow their location when the server merges it into one of the same name", () => {
     const inventory = buildInventory();
     addPendingEdit(inventory, { type: "create_location", locationId: "mine", name: "van" });
     addPendingEdit(inventory, { ...SET, locationId: "mine", quantity: 3 });

@@ -87,7 +87,7 @@ function findCoarseIndex(
   );
 }
 
-/** Sets each slot's resolution. An unflagged channel named "… fine" counts when its namesake is in the mode. */
+/** Sets each slot's resolution. An unflagged channel "X fine" counts as fine when the mode has a channel "X". */
 export function assignResolutions(channels: readonly QlcChannel[]): DefinitionChannel[] {
   const coarseIndexes = new Set<number>();
   const fineIndexes = new Set<number>();

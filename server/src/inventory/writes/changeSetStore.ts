@@ -2,8 +2,9 @@ import { and, eq, or } from "drizzle-orm";
 import { fixtures } from "../../catalogue/catalogueTables.js";
 import type { LockedCompany } from "../../companies/CompanyAccess.js";
 import { companies } from "../../companies/companyTables.js";
-import { isAnyOf, selectExcludedColumns, unnestRows } from "../../database/bulkQueries.js";
+import { isAnyOf, unnestRows } from "../../database/bulkQueries.js";
 import type { Transaction } from "../../database/Database.js";
+import { replaceColumns } from "../../database/upsert.js";
 import {
   inventoryHistory,
   inventoryItems,
@@ -118,7 +119,7 @@ export async function saveChangeSet(transaction: Transaction, changes: ChangeSet
       .select(unnestRows(locations, changedLocations))
       .onConflictDoUpdate({
         target: [locations.companyId, locations.id],
-        set: selectExcludedColumns(locations),
+        set: replaceColumns(locations),
       });
   }
   if (changedItems.length > 0) {
@@ -127,7 +128,7 @@ export async function saveChangeSet(transaction: Transaction, changes: ChangeSet
       .select(unnestRows(inventoryItems, changedItems))
       .onConflictDoUpdate({
         target: [inventoryItems.locationId, inventoryItems.fixtureId],
-        set: selectExcludedColumns(inventoryItems),
+        set: replaceColumns(inventoryItems),
       });
   }
   await transaction.insert(inventoryHistory).select(unnestRows(inventoryHistory, history));

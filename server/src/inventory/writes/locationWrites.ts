@@ -35,8 +35,8 @@ export function renameLocation(
 ): WriteOutcome {
   const location = changes.getLocation(write.locationId);
   if (!location || location.deleted) return rejectWrite("location_not_found");
-  const namesake = changes.findLiveLocation(write.name);
-  if (namesake && namesake.id !== location.id) return rejectWrite("location_name_taken");
+  const sameNameLocation = changes.findLiveLocation(write.name);
+  if (sameNameLocation && sameNameLocation.id !== location.id) return rejectWrite("location_name_taken");
   if (stamp.updatedAt < location.updatedAt) {
     changes.recordLostRename(stamp, location, write.name);
     return LOST;

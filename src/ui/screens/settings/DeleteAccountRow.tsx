@@ -21,7 +21,7 @@ export function DeleteAccountRow({ user }: { readonly user: User }): ReactElemen
     const opensCompany = await confirmAction({
       title: "Hand over your company first",
       message: `You're the only owner of ${formatList(companyNames)}. Transfer ownership or delete the company, then delete your account.`,
-      confirmLabel: "Open Company",
+      confirmLabel: "Go to Company",
       cancelLabel: "Not now",
     });
     if (opensCompany) navigation.dispatch(StackActions.popTo("Tabs", { screen: "Company" }));

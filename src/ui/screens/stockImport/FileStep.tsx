@@ -83,7 +83,7 @@ export function FileStep({ companyId, onPreview }: FileStepProps): ReactElement 
       footer={
         <RaisedButton
           label="Choose a file"
-          icon="file-delimited-outline"
+          icon="file-table-outline"
           variant="accent"
           isDisabled={!isOnline}
           onPress={chooseFile.run}

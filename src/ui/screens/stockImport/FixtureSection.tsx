@@ -13,12 +13,8 @@ import { useFixturePicker } from "../../hooks/useFixturePicker";
 import { colours, radii, spacing } from "../../theme/theme";
 import { formatRowNumbers } from "./formatRowNumbers";
 import { ReviewList, type ReviewSectionProps } from "./ReviewList";
-import type { ImportPlan } from "./useImportPlan";
 
-export function FixtureSection({
-  plan,
-  header,
-}: ReviewSectionProps & { readonly plan: ImportPlan }): ReactElement {
+export function FixtureSection({ plan, header }: ReviewSectionProps): ReactElement {
   const { preview, choices, setFixture } = plan;
   // Unmatched names come first, and keep their position once they are decided.
   const items = useMemo(() => {
@@ -117,7 +113,7 @@ function FixtureName({ fixture, rows, choice, onChoose }: FixtureNameProps): Rea
       <View style={[styles.divided, styles.actions]}>
         <TextButton
           label="Search catalogue"
-          icon="magnify-close"
+          icon="magnify"
           accessibilityLabel={`Search catalogue for ${label}`}
           onPress={searchCatalogue}
         />

@@ -8,7 +8,6 @@ import { useDialogs } from "../../hooks/useDialogs";
 import { useServices } from "../../hooks/useServices";
 import { formatRowNumbers } from "./formatRowNumbers";
 import { ReviewList, type ReviewSectionProps } from "./ReviewList";
-import type { ImportPlan } from "./useImportPlan";
 
 const NEW_LOCATION = "new";
 
@@ -40,10 +39,7 @@ function useDestinationDialog(): (nameInFile: string) => Promise<PreviewLocation
   };
 }
 
-export function LocationSection({
-  plan,
-  header,
-}: ReviewSectionProps & { readonly plan: ImportPlan }): ReactElement {
+export function LocationSection({ plan, header }: ReviewSectionProps): ReactElement {
   const { preview, choices, setLocation } = plan;
   const chooseDestination = useDestinationDialog();
   const items = useMemo(() => {

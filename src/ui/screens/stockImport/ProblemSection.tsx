@@ -2,12 +2,8 @@ import type { ReactElement } from "react";
 import { describeProblem } from "../../../domain/stockImport/stockPreview";
 import { SummaryRow } from "../../components/controls/SummaryRow";
 import { ReviewList, type ReviewSectionProps } from "./ReviewList";
-import type { ImportPlan } from "./useImportPlan";
 
-export function ProblemSection({
-  plan,
-  header,
-}: ReviewSectionProps & { readonly plan: ImportPlan }): ReactElement {
+export function ProblemSection({ plan, header }: ReviewSectionProps): ReactElement {
   return (
     <ReviewList
       header={header}

@@ -4,13 +4,15 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { layoutStyles } from "../../components/layout/ScrollContent";
 import { spacing } from "../../theme/theme";
+import type { ImportPlan } from "./useImportPlan";
 
 export interface ReviewSectionProps {
+  readonly plan: ImportPlan;
   /** Scrolls away with the list. */
   readonly header?: ReactNode;
 }
 
-interface ReviewListProps<Item> extends ReviewSectionProps {
+interface ReviewListProps<Item> extends Pick<ReviewSectionProps, "header"> {
   readonly hint: string;
   readonly items: readonly Item[];
   readonly renderItem: (item: Item) => ReactElement;

@@ -35,7 +35,7 @@ export function ReviewOverview({
     <>
       <Card>
         <View style={styles.line}>
-          <Icon name="file-delimited-outline" tone="link" />
+          <Icon name="file-table-outline" tone="link" />
           <View style={styles.texts}>
             <AppText variant="strong">{fileName}</AppText>
             <AppText variant="caption" tone="textSecondary">

@@ -9,12 +9,8 @@ import { Icon } from "../../components/Icon";
 import { useInventory } from "../../hooks/useCompany";
 import { formatRowNumbers } from "./formatRowNumbers";
 import { ReviewList, type ReviewSectionProps } from "./ReviewList";
-import type { ImportPlan } from "./useImportPlan";
 
-export function RowSection({
-  plan,
-  header,
-}: ReviewSectionProps & { readonly plan: ImportPlan }): ReactElement {
+export function RowSection({ plan, header }: ReviewSectionProps): ReactElement {
   const { plannedRows, skippedKeys, toggleRow } = plan;
   return (
     <ReviewList

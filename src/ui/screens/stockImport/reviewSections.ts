@@ -14,7 +14,7 @@ export interface ReviewSection {
   readonly icon: IconName;
   readonly status: string;
   readonly needsAttention: boolean;
-  readonly Content: ComponentType<ReviewSectionProps & { readonly plan: ImportPlan }>;
+  readonly Content: ComponentType<ReviewSectionProps>;
 }
 
 /** "Problems" is listed only when the file has some. */
