@@ -40,7 +40,7 @@ export class AccountSyncController {
     @CurrentUser() user: AuthenticatedUser,
     @Query({ schema: pageQuerySchema }) query: PageQuery,
   ): Promise<Page<FavouriteRecord>> {
-    return this.favouriteService.listChanges(user.id, query.since);
+    return this.favouriteService.listChanges(user.id, query);
   }
 
   @Patch("favourites")
@@ -58,7 +58,7 @@ export class AccountSyncController {
     @CurrentUser() user: AuthenticatedUser,
     @Query({ schema: pageQuerySchema }) query: PageQuery,
   ): Promise<Page<PlanRecord>> {
-    return this.planService.listChanges(user.id, query.since);
+    return this.planService.listChanges(user.id, query);
   }
 
   @Put("plans")

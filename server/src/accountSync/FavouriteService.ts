@@ -4,7 +4,7 @@ import { Database } from "../database/Database.js";
 import { favourites } from "./accountSyncTables.js";
 import type { ChangeFavourites, Favourite, FavouriteRecord } from "./favouriteSchemas.js";
 import { RevisionLog } from "./RevisionLog.js";
-import type { Page, WriteResult } from "./revisionSchemas.js";
+import type { Page, PageQuery, WriteResult } from "./revisionSchemas.js";
 
 const FAVOURITE_PAGE_SIZE = 500;
 
@@ -15,13 +15,13 @@ export class FavouriteService {
     private readonly revisionLog: RevisionLog,
   ) {}
 
-  listChanges(userId: string, since: number): Promise<Page<FavouriteRecord>> {
+  listChanges(userId: string, query: PageQuery): Promise<Page<FavouriteRecord>> {
     const { fixtureId, revision, favourite } = favourites;
-    return this.revisionLog.readPage({ userId, since, pageSize: FAVOURITE_PAGE_SIZE }, (limit) =>
+    return this.revisionLog.readPage({ ...query, userId, pageSize: FAVOURITE_PAGE_SIZE }, (limit) =>
       this.database
         .select({ fixtureId, revision, favourite })
         .from(favourites)
-        .where(and(eq(favourites.userId, userId), gt(revision, since)))
+        .where(and(eq(favourites.userId, userId), gt(revision, query.since)))
         .orderBy(revision)
         .limit(limit),
     );

@@ -6,7 +6,7 @@ import { Database, type Transaction } from "../database/Database.js";
 import { plans } from "./accountSyncTables.js";
 import { MAX_PLAN_NAME_LENGTH, type Plan, type PlanRecord, type SavePlan } from "./planSchemas.js";
 import { RevisionLog } from "./RevisionLog.js";
-import type { Page, WriteResult } from "./revisionSchemas.js";
+import type { Page, PageQuery, WriteResult } from "./revisionSchemas.js";
 
 export const PLAN_PAGE_SIZE = 10;
 const CONFLICT_COPY_SUFFIX = " (other version)";
@@ -24,12 +24,12 @@ export class PlanService {
     private readonly revisionLog: RevisionLog,
   ) {}
 
-  listChanges(userId: string, since: number): Promise<Page<PlanRecord>> {
-    return this.revisionLog.readPage({ userId, since, pageSize: PLAN_PAGE_SIZE }, (limit) =>
+  listChanges(userId: string, query: PageQuery): Promise<Page<PlanRecord>> {
+    return this.revisionLog.readPage({ ...query, userId, pageSize: PLAN_PAGE_SIZE }, (limit) =>
       this.database
         .select(recordColumns)
         .from(plans)
-        .where(and(eq(plans.userId, userId), gt(plans.revision, since)))
+        .where(and(eq(plans.userId, userId), gt(plans.revision, query.since)))
         .orderBy(plans.revision)
         .limit(limit),
     );

@@ -1,10 +1,11 @@
-import { HttpStatus, Injectable, UnauthorizedException } from "@nestjs/common";
-import { and, eq, lt, sql } from "drizzle-orm";
+import { HttpStatus, Injectable } from "@nestjs/common";
+import { and, desc, eq, lt, max, sql } from "drizzle-orm";
 import { users } from "../accounts/accountTables.js";
+import { createAccountDeletedError } from "../auth/createAccountDeletedError.js";
 import { Database, type Transaction } from "../database/Database.js";
 import { ApiError } from "../http/ApiError.js";
 import { accountOperations } from "./accountSyncTables.js";
-import type { Page, WriteResult } from "./revisionSchemas.js";
+import type { Page, PageQuery, WriteResult } from "./revisionSchemas.js";
 
 /** Longer than a session can stay idle. A later replay can add a conflict copy but loses nothing. */
 const OPERATION_RETENTION_DAYS = 365;
@@ -26,7 +27,7 @@ export class RevisionLog {
     return this.database.transaction(async (transaction) => {
       const isUser = eq(users.id, userId);
       const [user] = await transaction.select().from(users).where(isUser).for("no key update");
-      if (!user) throw new UnauthorizedException("The account was deleted.");
+      if (!user) throw createAccountDeletedError();
       let { syncRevision } = user;
       const result = await write(transaction, () => ++syncRevision);
       await transaction.update(users).set({ syncRevision }).where(isUser);
@@ -51,25 +52,53 @@ export class RevisionLog {
       const revision = await write(transaction, allocateRevision);
       await transaction.insert(accountOperations).values({ userId, operationId, revision });
       const retentionCutoff = sql`now() - make_interval(days => ${OPERATION_RETENTION_DAYS})`;
+      // The newest expired operation stays: it can be the checkpoint of a device that syncs every day.
+      const newestExpiredTime = transaction
+        .select({ appliedAt: max(accountOperations.appliedAt) })
+        .from(accountOperations)
+        .where(and(isOwn, lt(accountOperations.appliedAt, retentionCutoff)));
       await transaction
         .delete(accountOperations)
-        .where(and(isOwn, lt(accountOperations.appliedAt, retentionCutoff)));
+        .where(and(isOwn, lt(accountOperations.appliedAt, newestExpiredTime)));
       return { revision };
     });
   }
 
   /** `selectRecords` returns at most `limit` records after `since`, in ascending order of revision. */
   async readPage<Item extends { revision: number }>(
-    { userId, since, pageSize }: { userId: string; since: number; pageSize: number },
+    { userId, pageSize, ...query }: PageQuery & { userId: string; pageSize: number },
     selectRecords: (limit: number) => Promise<Item[]>,
   ): Promise<Page<Item>> {
-    const [user] = await this.database.select().from(users).where(eq(users.id, userId));
-    if (user && since > user.syncRevision) {
-      const message = `since=${since} is ahead of revision ${user.syncRevision}: the database was restored.`;
+    if (await this.isAheadOfDatabase(userId, query)) {
+      const message = "since or checkpoint names a change that the database lacks: it was restored.";
       throw new ApiError(HttpStatus.CONFLICT, "cursor_ahead", message);
     }
     const candidates = await selectRecords(pageSize + 1);
     const records = candidates.slice(0, pageSize);
-    return { records, cursor: records.at(-1)?.revision ?? since, hasMore: candidates.length > pageSize };
+    const [latestOperation] = await this.database
+      .select({ operationId: accountOperations.operationId })
+      .from(accountOperations)
+      .where(eq(accountOperations.userId, userId))
+      .orderBy(desc(accountOperations.appliedAt))
+      .limit(1);
+    return {
+      records,
+      cursor: records.at(-1)?.revision ?? query.since,
+      checkpoint: latestOperation?.operationId ?? null,
+      hasMore: candidates.length > pageSize,
+    };
+  }
+
+  /** Writes after a restore use the lost revisions again, so `since` alone does not reveal the restore. */
+  private async isAheadOfDatabase(userId: string, { since, checkpoint }: PageQuery): Promise<boolean> {
+    const [user] = await this.database.select().from(users).where(eq(users.id, userId));
+    if (!user) throw createAccountDeletedError();
+    if (since > user.syncRevision) return true;
+    if (checkpoint === undefined) return false;
+    const isCheckpoint = and(
+      eq(accountOperations.userId, userId),
+      eq(accountOperations.operationId, checkpoint),
+    );
+    return (await this.database.$count(accountOperations, isCheckpoint)) === 0;
   }
 }

@@ -9,6 +9,7 @@ export const revisionQuerySchema = z.coerce
 
 export const pageQuerySchema = z.object({
   since: revisionQuerySchema.default(0).describe("The previous response's `cursor`."),
+  checkpoint: z.uuid().optional().describe("The previous response's `checkpoint`."),
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 
@@ -18,9 +19,18 @@ export type WriteResult = z.infer<typeof writeResultSchema>;
 export interface Page<Item> {
   readonly records: Item[];
   readonly cursor: number;
+  readonly checkpoint: string | null;
   readonly hasMore: boolean;
 }
 
 export function createPageShape(recordSchema: z.ZodType): Record<keyof Page<unknown>, z.ZodType> {
-  return { records: z.array(recordSchema), cursor: revisionSchema, hasMore: z.boolean() };
+  return {
+    records: z.array(recordSchema),
+    cursor: revisionSchema,
+    checkpoint: z
+      .uuid()
+      .nullable()
+      .describe("The account's latest write. A restored database that lacks it refuses the next read."),
+    hasMore: z.boolean(),
+  };
 }

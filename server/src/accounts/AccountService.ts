@@ -25,7 +25,7 @@ export class AccountService {
     return { ...user, displayName };
   }
 
-  /** Sessions, favourites, plans, memberships and support tickets are deleted by cascade. */
+  /** Favourites, plans, memberships and support tickets are deleted by cascade. Sessions lose their user. */
   async deleteAccount(userId: string): Promise<void> {
     await this.database.transaction(async (transaction) => {
       const companies = await this.membershipsService.prepareAccountDeletion(transaction, userId);

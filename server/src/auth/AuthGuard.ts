@@ -2,6 +2,7 @@ import { type CanActivate, type ExecutionContext, Injectable, UnauthorizedExcept
 import { Reflector } from "@nestjs/core";
 import { serializeUser } from "../accounts/accountSchemas.js";
 import { type AuthenticatedRequest, IS_PUBLIC_KEY } from "./authDecorators.js";
+import { createAccountDeletedError } from "./createAccountDeletedError.js";
 import { SessionRepository } from "./SessionRepository.js";
 
 const BEARER_PATTERN = /^Bearer (\S+)$/i;
@@ -21,6 +22,9 @@ export class AuthGuard implements CanActivate {
     const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
     const token = request.headers.authorization?.match(BEARER_PATTERN)?.[1];
     const user = token && (await this.sessionRepository.authenticateToken(token));
+    if (token && !user && (await this.sessionRepository.isTokenOfDeletedAccount(token))) {
+      throw createAccountDeletedError();
+    }
     if (!user) throw new UnauthorizedException("The bearer token is missing, revoked or expired.");
     request.user = serializeUser(user);
     request.sessionToken = token;

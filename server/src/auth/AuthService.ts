@@ -2,6 +2,7 @@ import { randomBytes, randomInt, scrypt, timingSafeEqual } from "node:crypto";
 import { promisify } from "node:util";
 import { HttpStatus, Injectable } from "@nestjs/common";
 import ipaddr from "ipaddr.js";
+import { v5 as createNameBasedId } from "uuid";
 import { MAX_DISPLAY_NAME_LENGTH, serializeUser } from "../accounts/accountSchemas.js";
 import { type UserRow, users } from "../accounts/accountTables.js";
 import { Database, type Transaction } from "../database/Database.js";
@@ -103,11 +104,16 @@ function getClientNetwork(clientIp: string): string {
   return address.kind() === "ipv4" ? address.toString() : address.toByteArray().slice(0, 8).join(".");
 }
 
+/**
+ * Devices store an account's data under its ID. An account that a restored database lacks gets the same
+ * ID again, so that they can upload that data.
+ */
 async function findOrCreateUser(transaction: Transaction, email: string): Promise<UserRow> {
+  const id = createNameBasedId(`mailto:${email}`, createNameBasedId.URL);
   const displayName = email.slice(0, Math.min(email.indexOf("@"), MAX_DISPLAY_NAME_LENGTH));
   const rows = await transaction
     .insert(users)
-    .values({ email, displayName })
+    .values({ id, email, displayName })
     .onConflictDoUpdate({ target: users.email, set: { email } })
     .returning();
   return getSingleRow(rows);

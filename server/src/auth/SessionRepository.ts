@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from "node:crypto";
 import { Injectable } from "@nestjs/common";
-import { and, eq, gt, lte, sql } from "drizzle-orm";
+import { and, eq, gt, isNull, lte, sql } from "drizzle-orm";
 import { type UserRow, users } from "../accounts/accountTables.js";
 import { Database, type QueryRunner } from "../database/Database.js";
 import { sessions } from "./authTables.js";
@@ -35,6 +35,11 @@ export class SessionRepository {
         .where(hasToken);
     }
     return session?.user;
+  }
+
+  async isTokenOfDeletedAccount(token: string): Promise<boolean> {
+    const isMatch = and(eq(sessions.tokenHash, hashToken(token)), isNull(sessions.userId));
+    return (await this.database.$count(sessions, isMatch)) > 0;
   }
 
   async deleteSession(token: string): Promise<void> {

@@ -15,7 +15,7 @@ export const INVENTORY_PAGE_SIZE = 1_000;
 async function selectOverwrittenValues(
   transaction: Transaction,
   { companyId, userId }: CompanyActor,
-  start: InventoryCursor,
+  start: Pick<InventoryCursor, "conflictRevision">,
   endRevision: number,
 ): Promise<InventoryConflict[]> {
   const filter = and(
@@ -26,6 +26,19 @@ async function selectOverwrittenValues(
   );
   const conflicts = await selectConflicts(transaction, companyId, filter);
   return conflicts.map((conflict) => ({ ...conflict, type: "overwritten" }));
+}
+
+/** Resolves to 0 for a revision without a history entry, such as revision 0. */
+async function selectRevisionTime(
+  transaction: Transaction,
+  companyId: string,
+  revision: number,
+): Promise<number> {
+  const [entry] = await transaction
+    .select({ receivedAt: inventoryHistory.receivedAt })
+    .from(inventoryHistory)
+    .where(and(eq(inventoryHistory.companyId, companyId), eq(inventoryHistory.revision, revision)));
+  return entry?.receivedAt.getTime() ?? 0;
 }
 
 /**
@@ -43,17 +56,22 @@ async function selectPage(
   const latestRevision = company.inventoryRevision;
 
   const cursor = since === undefined ? undefined : parseCursor(since);
-  const reset = cursor !== undefined && cursor.conflictRevision > latestRevision;
+  const reset =
+    cursor !== undefined &&
+    (cursor.conflictRevision > latestRevision ||
+      cursor.revisionTime !== (await selectRevisionTime(transaction, companyId, cursor.conflictRevision)));
   const start = cursor && !reset ? cursor : { revision: 0, conflictRevision: latestRevision };
 
   const isChanged = gt(inventoryItems.revision, start.revision);
   const items = await selectItems(transaction, companyId, isChanged, INVENTORY_PAGE_SIZE);
   const endRevision = items[INVENTORY_PAGE_SIZE - 1]?.revision ?? latestRevision;
+  const conflictRevision = Math.max(start.conflictRevision, endRevision);
+  const revisionTime = await selectRevisionTime(transaction, companyId, conflictRevision);
   return {
     items,
     locations: await selectLocations(transaction, companyId, gt(locations.revision, start.revision)),
     conflicts: await selectOverwrittenValues(transaction, actor, start, endRevision),
-    cursor: formatCursor({ ...start, revision: endRevision }),
+    cursor: formatCursor({ revision: endRevision, conflictRevision, revisionTime }),
     hasMore: endRevision < latestRevision,
     reset,
   };

@@ -75,7 +75,7 @@ export type InventoryConflict = z.infer<typeof inventoryConflictSchema>;
 export const inventoryQuerySchema = z.object({
   since: z
     .string()
-    .regex(/^\d{1,15}(\.\d{1,15})?$/, "Expected the cursor of an earlier response")
+    .regex(/^\d{1,15}(\.\d{1,15}){0,2}$/, "Expected the cursor of an earlier response")
     .optional(),
 });
 export type InventoryQuery = z.infer<typeof inventoryQuerySchema>;

@@ -28,7 +28,8 @@ test("a saved plan is returned unchanged", async () => {
 });
 
 test("a read from the latest cursor is empty", async () => {
-  await client.readPage("plans", 1).expect(200, { records: [], cursor: 1, hasMore: false });
+  const { body } = await client.readPage("plans", 1).expect(200);
+  expect(body).toEqual({ records: [], cursor: 1, checkpoint: expect.any(String), hasMore: false });
 });
 
 test("an edit of the current revision replaces the plan", async () => {

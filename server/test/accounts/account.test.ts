@@ -60,3 +60,9 @@ test("deleting an account keeps other users' data", async () => {
   await sendAs(await createSignedInUser(server), "delete").expect(200);
   expect((await sendAs(user, "get", "/account/export")).body.plans).toEqual([plan]);
 });
+
+test("a token of a deleted account is refused as account_deleted", async () => {
+  const user = await createSignedInUser(server);
+  await sendAs(user, "delete").expect(200);
+  expect((await sendAs(user, "get").expect(401)).body.code).toBe("account_deleted");
+});

@@ -51,6 +51,13 @@ test("the mailed code creates the account and returns a working token", async ()
   await server.http.get("/account").auth(body.token, { type: "bearer" }).expect(200, body.user);
 });
 
+test("an account that is created again has its earlier ID", async () => {
+  const signIn = async () => (await submitCode(await receiveCode()).expect(200)).body.user.id;
+  const firstId = await signIn();
+  await server.database.execute(sql`delete from users where id = ${firstId}`);
+  expect(await signIn()).toBe(firstId);
+});
+
 test("an address in another letter case is the same account", async () => {
   const user = await createSignedInUser(server, email);
   const { body } = await submitCode(await receiveCode(), ` ${email.toUpperCase()} `).expect(200);

@@ -1,4 +1,5 @@
 import { execFile } from "node:child_process";
+import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { createInterface } from "node:readline";
 import { text } from "node:stream/consumers";
@@ -6,6 +7,7 @@ import { promisify } from "node:util";
 import supertest from "supertest";
 import { beforeAll, expect, test } from "vitest";
 import { publishTestFixture } from "../support/catalogue.js";
+import { createStockedCompany, fetchQuantities } from "../support/inventory.js";
 import { lockTable, SERVER_DIRECTORY, spawnNode } from "../support/processes.js";
 import { useTestServer } from "../support/testServer.js";
 
@@ -62,6 +64,28 @@ test("two processes serve the same new index after a third publishes", async () 
   const [first, second] = await fetchIndexes();
   expect(first!.body.fixtures).toMatchObject([{ name: "Fresh" }]);
   expect(second!.headers.etag).toBe(first!.headers.etag);
+});
+
+test("a stock import whose server is killed changes nothing and can be repeated", async () => {
+  const fixtureId = await publishTestFixture(server, { name: "Stocked" });
+  const { id, owner } = await createStockedCompany(server, fixtureId);
+  const body = {
+    operationId: randomUUID(),
+    rows: [{ fixtureId, locationName: "Dock", quantity: 4, notes: "" }],
+  };
+  const { child, http } = await spawnServer();
+  // The history is written after the locations and rows.
+  const lock = await lockTable(server.database, "inventory_history");
+  const request = http.post(`/companies/${id}/inventory/import`).set("Authorization", owner.authorization);
+  const failure = request.send(body).catch((error) => error.code);
+  await lock.waitForBlockedQuery();
+  child.kill("SIGKILL");
+  expect(await failure).toBe("ECONNRESET");
+  await lock.release();
+
+  expect(await fetchQuantities(owner)).toEqual({ "Warehouse: Stocked": 10 });
+  await owner.post("/inventory/import", body).expect(200);
+  expect(await fetchQuantities(owner)).toEqual({ "Warehouse: Stocked": 10, "Dock: Stocked": 4 });
 });
 
 test("an invalid setting stops the start with its name", async () => {

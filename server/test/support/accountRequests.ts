@@ -62,8 +62,8 @@ export function buildFavourite(): Favourite {
 export function createAccountClient({ http }: TestServer, user: SignedInUser) {
   const headers = { Authorization: user.authorization };
   return {
-    readPage: (collection: "favourites" | "plans", since = 0) =>
-      http.get(`/account/${collection}`).query({ since }).set(headers),
+    readPage: (collection: "favourites" | "plans", since = 0, checkpoint?: string) =>
+      http.get(`/account/${collection}`).query({ since, checkpoint }).set(headers),
     changeFavourites: (added: Favourite[], removedFixtureIds: string[] = [], operationId = randomUUID()) =>
       http.patch("/account/favourites").set(headers).send({ operationId, added, removedFixtureIds }),
     savePlan: (plan: Plan, baseRevision = 0, operationId = randomUUID()) =>
