@@ -28,7 +28,7 @@ export interface RequestOptions {
 export interface Authenticator {
   getToken(): string | null;
   /** Called when the server answers 401 to a request that carried `token`. */
-  handleRejectedToken(token: string): void;
+  handleRejectedToken(token: string, code: string): void;
 }
 
 export class ApiClient {
@@ -58,7 +58,7 @@ export class ApiClient {
     const body = errorBodySchema.safeParse(error);
     if (!body.success) throw new ApiError("unreachable");
     const { status } = response;
-    if (status === 401 && token !== null) this.authenticator?.handleRejectedToken(token);
+    if (status === 401 && token !== null) this.authenticator?.handleRejectedToken(token, body.data.code);
     const isTransient = status >= 500 || status === 408 || status === 429;
     throw new ApiError(isTransient ? "unavailable" : "refused", { status, ...body.data });
   }

@@ -66,7 +66,33 @@ export class DocumentStorage {
   /** Erases every value under `prefix`, including unreadable documents and their archived copies. */
   async erasePrefix(prefix: string): Promise<void> {
     await this.texts.removeTexts((await this.values.getKeys()).filter((key) => key.startsWith(prefix)));
+    this.hideUnreadableDocuments(prefix);
+  }
+
+  /** Stops reporting the unreadable documents under `prefix` until they are read again. */
+  hideUnreadableDocuments(prefix: string): void {
     this.forgetUnreadable((document) => document.key.startsWith(prefix));
+  }
+
+  /** Moves the unreadable documents under `fromPrefix` unchanged. One whose new key is taken is archived there. */
+  async moveUnreadableDocuments(fromPrefix: string, toPrefix: string): Promise<void> {
+    for (const document of this.unreadableDocuments.getSnapshot()) {
+      if (!document.key.startsWith(fromPrefix)) continue;
+      const key = toPrefix + document.key.slice(fromPrefix.length);
+      const [existingText] = await this.texts.readTexts([key]);
+      try {
+        await this.texts.writeTexts([
+          [existingText === null ? key : this.createArchiveKey(key), document.text],
+        ]);
+        await this.texts.removeTexts([document.key]);
+      } catch (cause) {
+        throw new StorageError("write_failed", key, cause);
+      }
+      const others = this.unreadableDocuments.getSnapshot().filter((other) => other !== document);
+      this.unreadableDocuments.setSnapshot(
+        existingText === null ? [...others, { ...document, key }] : others,
+      );
+    }
   }
 
   /** Moves every damaged document to an archive key, where it is kept but no longer reported. */
@@ -82,15 +108,17 @@ export class DocumentStorage {
     if (newer) throw new StorageError("newer_version", newer.key);
     try {
       if (affected.length > 0) {
-        await this.texts.writeTexts(
-          affected.map(({ key, text }) => [`${key}#damaged-${this.createId()}`, text]),
-        );
+        await this.texts.writeTexts(affected.map(({ key, text }) => [this.createArchiveKey(key), text]));
       }
       await change();
     } catch (cause) {
       throw new StorageError("write_failed", keys[0] ?? "", cause);
     }
     if (affected.length > 0) this.forgetUnreadable((document) => affected.includes(document));
+  }
+
+  private createArchiveKey(key: string): string {
+    return `${key}#damaged-${this.createId()}`;
   }
 
   private forgetUnreadable(isMatch: (document: UnreadableDocument) => boolean): void {

@@ -11,6 +11,8 @@ export interface DocumentFormat<T> {
    * kept and reported. One without is a copy of server data: when unreadable it reads as absent.
    */
   readonly userDataLabel?: string;
+  /** Converts the data of an earlier `schemaVersion`. Without it, such a document is unreadable. */
+  readonly migrate?: (data: unknown, storedVersion: number) => unknown;
 }
 
 export type UnreadableReason = "damaged" | "newer_version";
@@ -29,8 +31,9 @@ export function decodeDocument<T>(format: DocumentFormat<T>, text: string): Deco
   try {
     const { schemaVersion, data } = envelopeSchema.parse(JSON.parse(text));
     if (schemaVersion > format.schemaVersion) return { status: "newer_version" };
-    if (schemaVersion < format.schemaVersion) return { status: "damaged" };
-    return { status: "valid", data: format.schema.parse(data) };
+    if (schemaVersion === format.schemaVersion) return { status: "valid", data: format.schema.parse(data) };
+    if (!format.migrate) return { status: "damaged" };
+    return { status: "valid", data: format.schema.parse(format.migrate(data, schemaVersion)) };
   } catch {
     return { status: "damaged" };
   }

@@ -1,5 +1,5 @@
 import { DarkTheme, NavigationContainer, type InitialState, type Theme } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
@@ -32,14 +32,26 @@ interface AppFrameProps {
 /** The providers that every screen relies on, around the navigator. */
 export function AppFrame({ services, initialState }: AppFrameProps): ReactElement {
   const { left, right } = useSafeAreaInsets();
+  const { session } = services;
+  // A refused token starts the screens afresh at Sign-in: no form, dialog or toast stays for the next person.
+  const [refusalCount, setRefusalCount] = useState(0);
+  useEffect(
+    () =>
+      session.subscribe(() => {
+        if (!session.getSnapshot().hasAnsweredSignIn) setRefusalCount((count) => count + 1);
+      }),
+    [session],
+  );
+
   return (
     <ServicesContext value={services}>
       <GestureHandlerRootView style={[styles.fill, { paddingLeft: left, paddingRight: right }]}>
         <KeyboardProvider>
           <View style={styles.fill}>
             <NavigationContainer
+              key={refusalCount}
               theme={NAVIGATION_THEME}
-              initialState={initialState}
+              initialState={refusalCount === 0 ? initialState : undefined}
               documentTitle={{ enabled: false }}
             >
               <ToastProvider>

@@ -41,7 +41,7 @@ test.each([
 test("a 401 reports the token that was rejected", async () => {
   const { getHealth, handleRejectedToken } = createApi(() => createErrorResponse(401, "unauthorized"));
   await getHealth().catch(() => undefined);
-  expect(handleRejectedToken).toHaveBeenCalledWith("secret");
+  expect(handleRejectedToken).toHaveBeenCalledWith("secret", "unauthorized");
 });
 
 test.each([200, 401, 403])("a captive portal's page with status %i counts as unreachable", async (status) => {

@@ -12,7 +12,7 @@ const PAGE_SIZE = 2;
 /** One user's data, under the server's rules for revisions, replays and conflicts. */
 export class FakeAccount {
   readonly user: Schemas["User"];
-  plansById = new Map<string, Schemas["PlanRecord"]>();
+  readonly plansById = new Map<string, Schemas["PlanRecord"]>();
   readonly favouritesById = new Map<string, Schemas["FavouriteRecord"]>();
   readonly ticketsById = new Map<string, unknown>();
   revision = 0;
@@ -65,13 +65,22 @@ export class FakeAccount {
     });
   }
 
-  readPage(recordsById: ReadonlyMap<string, { revision: number }>, since: number) {
-    if (since > this.revision) return createErrorResponse(409, "cursor_ahead");
+  /** Puts the account back as a backup from before its first write has it. */
+  restoreEmptyBackup() {
+    for (const map of [this.plansById, this.favouritesById, this.revisionsByOperationId]) map.clear();
+    this.revision = 0;
+  }
+
+  readPage(recordsById: ReadonlyMap<string, { revision: number }>, query: URLSearchParams) {
+    const [since, checkpoint] = [Number(query.get("since")), query.get("checkpoint")];
+    if (since > this.revision || (checkpoint && !this.revisionsByOperationId.has(checkpoint)))
+      return createErrorResponse(409, "cursor_ahead");
     const changed = [...recordsById.values()].filter(({ revision }) => revision > since);
     const records = changed.sort((left, right) => left.revision - right.revision).slice(0, PAGE_SIZE);
     return createJsonResponse({
       records,
       cursor: records.at(-1)?.revision ?? since,
+      checkpoint: [...this.revisionsByOperationId.keys()].at(-1) ?? null,
       hasMore: changed.length > PAGE_SIZE,
     });
   }
@@ -126,6 +135,8 @@ export class FakeAccountServer {
     const token = request.headers.get("Authorization")?.replace("Bearer ", "") ?? "";
     const account = this.accountsByToken.get(token);
     if (!account) return createErrorResponse(401, "unauthorized");
+    if (this.accountsByEmail.get(account.user.email) !== account)
+      return createErrorResponse(401, "account_deleted");
     const { searchParams } = new URL(request.url);
     if (route.startsWith("DELETE /account/plans/")) {
       return createJsonResponse(
@@ -134,9 +145,9 @@ export class FakeAccountServer {
     }
     switch (route) {
       case "GET /account/plans":
-        return account.readPage(account.plansById, Number(searchParams.get("since")));
+        return account.readPage(account.plansById, searchParams);
       case "GET /account/favourites":
-        return account.readPage(account.favouritesById, Number(searchParams.get("since")));
+        return account.readPage(account.favouritesById, searchParams);
       case "PUT /account/plans":
         return createJsonResponse(account.savePlan(body));
       case "PATCH /account/favourites":
@@ -150,8 +161,10 @@ export class FakeAccountServer {
         account.ticketsById.set(body.id, body);
         return createJsonResponse(body, 201);
       case "POST /auth/signout":
-      case "DELETE /account":
         this.accountsByToken.delete(token);
+        return createJsonResponse({ ok: true });
+      case "DELETE /account":
+        this.accountsByEmail.delete(account.user.email);
         return createJsonResponse({ ok: true });
       case "GET /companies":
       case "GET /invites":

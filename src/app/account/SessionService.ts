@@ -3,6 +3,7 @@ import type { SecretStorage } from "../../device/adapters";
 import { type User, userSchema } from "../../domain/account/user";
 import { type Observable, ObservableState } from "../../domain/state/ObservableState";
 import type { ApiClient } from "../../protocol/ApiClient";
+import { hasErrorCode } from "../../protocol/ApiError";
 import type { DocumentStorage } from "../../storage/DocumentStorage";
 import { StoredDocument } from "../../storage/StoredDocument";
 import {
@@ -12,6 +13,8 @@ import {
   TOKEN_SECRET_KEY,
   writeIssuedToken,
 } from "./sessionStorage";
+
+const ACCOUNT_DELETED_CODE = "account_deleted";
 
 export type SessionState = Omit<StoredSession, "pendingRelease">;
 
@@ -45,7 +48,7 @@ export class SessionService implements Observable<SessionState> {
     this.document = new StoredDocument(documents, SESSION_DOCUMENT);
     api.setAuthenticator({
       getToken: () => this.token,
-      handleRejectedToken: (token) => this.handleRejectedToken(token),
+      handleRejectedToken: (token, code) => this.handleRejectedToken(token, code),
     });
   }
 
@@ -116,7 +119,12 @@ export class SessionService implements Observable<SessionState> {
     return this.mutex.runExclusive(async () => {
       const { user } = this.getSnapshot();
       if (!user) return;
-      await this.api.send((http) => http.DELETE("/account"));
+      await this.api
+        .send((http) => http.DELETE("/account"))
+        .catch((error: unknown) => {
+          // An earlier attempt succeeded and its response was lost.
+          if (!hasErrorCode(error, ACCOUNT_DELETED_CODE)) throw error;
+        });
       await this.storeErasure(user.id);
       this.publishSession(this.document.getSnapshot(), null);
       await this.attemptRelease();
@@ -140,11 +148,17 @@ export class SessionService implements Observable<SessionState> {
     });
   }
 
-  private handleRejectedToken(token: string): void {
+  private handleRejectedToken(token: string, code: string): void {
     void this.mutex.runExclusive(async () => {
       const { user } = this.getSnapshot();
-      if (user && token === this.token) await this.expireSession(user);
+      if (!user || token !== this.token) return;
+      await (code === ACCOUNT_DELETED_CODE ? this.eraseDeletedAccount(user) : this.expireSession(user));
     });
+  }
+
+  private async eraseDeletedAccount(user: User): Promise<void> {
+    this.publishSession({ user: null, expiredEmail: null, hasAnsweredSignIn: false }, null);
+    await this.attemptRelease({ userId: user.id, action: "erase" });
   }
 
   private async expireSession(user: User): Promise<void> {

@@ -6,6 +6,8 @@ import type { DocumentStorage } from "../../storage/DocumentStorage";
 import { type CollectionSnapshot, StoredCollection } from "../../storage/StoredCollection";
 import type { CatalogueService } from "../catalogue/CatalogueService";
 
+export const FAVOURITE_KEY_PREFIX = "favourites/";
+
 export const FAVOURITE_FORMAT = {
   schemaVersion: 1,
   schema: favouriteSchema,
@@ -28,7 +30,10 @@ export class FavouriteService {
     documents: DocumentStorage,
     private readonly catalogue: Pick<CatalogueService, "pinFixtures" | "unpinFixtures">,
   ) {
-    this.collection = new StoredCollection(documents, { ...FAVOURITE_FORMAT, keyPrefix: "favourites/" });
+    this.collection = new StoredCollection(documents, {
+      ...FAVOURITE_FORMAT,
+      keyPrefix: FAVOURITE_KEY_PREFIX,
+    });
     this.state = this.collection;
   }
 

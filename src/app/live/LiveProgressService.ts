@@ -3,12 +3,9 @@ import { listPlanUnits, type PlanUnit } from "../../domain/dmx/planUnits";
 import { removeStaleTicks, setUnitTick, type UnitTicks } from "../../domain/live/unitTicks";
 import type { Observable } from "../../domain/state/ObservableState";
 import type { DocumentStorage } from "../../storage/DocumentStorage";
-import {
-  type CollectionChange,
-  type CollectionSnapshot,
-  StoredCollection,
-} from "../../storage/StoredCollection";
+import { type CollectionSnapshot, StoredCollection } from "../../storage/StoredCollection";
 import { StoredDocument } from "../../storage/StoredDocument";
+import { listSuspendedPlanIds } from "../account/sync/Replica";
 import type { PlanService } from "../plans/PlanService";
 
 const planProgressSchema = z
@@ -36,7 +33,7 @@ export class LiveProgressService {
   private readonly collection: StoredCollection<PlanProgress>;
 
   constructor(
-    documents: DocumentStorage,
+    private readonly documents: DocumentStorage,
     private readonly plans: PlanService,
   ) {
     this.selectionDocument = new StoredDocument<LiveSelection>(documents, {
@@ -56,7 +53,7 @@ export class LiveProgressService {
     this.progress = this.collection;
     plans.state.subscribe(() => {
       // A failed write is safe to ignore: `isUnitTicked` rejects a stale tick, and the next plan change retries.
-      this.collection.update((records) => this.getCleanup(records)).catch(() => undefined);
+      this.removeStaleProgress().catch(() => undefined);
     });
   }
 
@@ -84,19 +81,29 @@ export class LiveProgressService {
     return this.collection.update(() => ({ removeIds: [planId] }));
   }
 
-  /** Removes the ticks of changed units, and the progress of deleted plans. An unreadable plan keeps its own. */
-  private getCleanup(records: ReadonlyMap<string, PlanProgress>): CollectionChange<PlanProgress> {
-    const put: PlanProgress[] = [];
-    const removeIds: string[] = [];
-    for (const { planId, ticks } of records.values()) {
+  /** Removes the ticks of changed units, and the progress of deleted plans. */
+  private async removeStaleProgress(): Promise<void> {
+    await this.collection.update((records) => ({ put: this.listChangedProgress(records) }));
+    const absentIds = [...this.progress.getSnapshot().recordsById.keys()].filter((id) =>
+      this.isPlanAbsent(id),
+    );
+    if (absentIds.length === 0) return;
+    const suspendedIds = await listSuspendedPlanIds(this.documents);
+    // A suspended plan can have returned while the keys were read.
+    await this.collection.update(() => ({
+      removeIds: absentIds.filter((id) => !suspendedIds.includes(id) && this.isPlanAbsent(id)),
+    }));
+  }
+
+  private isPlanAbsent(planId: string): boolean {
+    return this.plans.getPlan(planId) === null && !this.plans.listUnreadablePlanIds().includes(planId);
+  }
+
+  private listChangedProgress(records: ReadonlyMap<string, PlanProgress>): PlanProgress[] {
+    return [...records.values()].flatMap(({ planId, ticks }) => {
       const plan = this.plans.getPlan(planId);
-      if (plan !== null) {
-        const currentTicks = removeStaleTicks(ticks, listPlanUnits(plan.rows));
-        if (currentTicks !== ticks) put.push({ planId, ticks: currentTicks });
-      } else if (!this.plans.listUnreadablePlanIds().includes(planId)) {
-        removeIds.push(planId);
-      }
-    }
-    return { put, removeIds };
+      const currentTicks = plan ? removeStaleTicks(ticks, listPlanUnits(plan.rows)) : ticks;
+      return currentTicks === ticks ? [] : [{ planId, ticks: currentTicks }];
+    });
   }
 }

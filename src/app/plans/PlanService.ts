@@ -15,7 +15,7 @@ import { type Observable, ObservableState } from "../../domain/state/ObservableS
 import type { DocumentStorage } from "../../storage/DocumentStorage";
 import { type CollectionSnapshot, StoredCollection } from "../../storage/StoredCollection";
 
-const KEY_PREFIX = "plans/";
+export const PLAN_KEY_PREFIX = "plans/";
 const MAX_UNDO_STEP_COUNT = 100;
 
 export const PLAN_FORMAT = {
@@ -58,7 +58,7 @@ export class PlanService {
   ) {
     this.collection = new StoredCollection<Plan>(documents, {
       ...PLAN_FORMAT,
-      keyPrefix: KEY_PREFIX,
+      keyPrefix: PLAN_KEY_PREFIX,
     });
     this.state = this.collection;
     this.undoSteps = this.undoState;
@@ -83,8 +83,8 @@ export class PlanService {
   listUnreadablePlanIds(): string[] {
     return this.documents.unreadableDocuments
       .getSnapshot()
-      .filter(({ key }) => key.startsWith(KEY_PREFIX))
-      .map(({ key }) => key.slice(KEY_PREFIX.length));
+      .filter(({ key }) => key.startsWith(PLAN_KEY_PREFIX))
+      .map(({ key }) => key.slice(PLAN_KEY_PREFIX.length));
   }
 
   createPlan(name: string): Promise<Plan> {

@@ -106,6 +106,11 @@ export class WriteQueue {
     await this.dependencies.documents.erasePrefix(getQueueKeyPrefix(userId));
   }
 
+  /** Stops reporting the unreadable writes of `userId`, after a refused token. */
+  async suspend(userId: string): Promise<void> {
+    this.dependencies.documents.hideUnreadableDocuments(getQueueKeyPrefix(userId));
+  }
+
   private getAccount(): AccountQueue {
     if (this.account === null) throw new Error("The write queue needs a signed-in user");
     return this.account;

@@ -192,8 +192,25 @@ test("damaged bookkeeping loses and duplicates nothing", async () => {
   expectOnBothDevices({ plans: ["Tour"], favourites: ["Spot"] });
 });
 
-test("a server restored from an older backup gets the device's plans again", async () => {
-  const account = Object.assign(server.getAccount(OWNER_EMAIL), { plansById: new Map(), revision: 0 });
-  await tablet.sync();
-  expect(account.listPlanNames()).toEqual(["Tour"]);
+describe("a server restored from an older backup", () => {
+  beforeEach(() => {
+    goOffline();
+    server.getAccount(OWNER_EMAIL).restoreEmptyBackup();
+  });
+
+  test("gets the device's plans again", async () => {
+    await tablet.sync();
+    expect(server.getAccount(OWNER_EMAIL).listPlanNames()).toEqual(["Tour"]);
+  });
+
+  test("gets them although offline edits bring its revision up to the device's cursor", async () => {
+    for (const name of ["Gala", "Panto"]) await phone.createPlan(name);
+    await syncInTurn(phone, tablet);
+    const account = server.getAccount(OWNER_EMAIL);
+    expect([account.listPlanNames(), account.listFavouriteIds()]).toEqual([
+      ["Gala", "Panto", "Tour"],
+      ["Spot"],
+    ]);
+    expectOnBothDevices({ plans: ["Gala", "Panto", "Tour"], favourites: ["Spot"] });
+  });
 });

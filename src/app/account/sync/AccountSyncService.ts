@@ -72,6 +72,7 @@ export class AccountSyncService implements AccountData {
   suspend(userId: string): Promise<void> {
     return this.mutex.runExclusive(async () => {
       for (const replica of this.createReplicas(userId)) await replica.suspend();
+      this.dependencies.documents.hideUnreadableDocuments(getAccountKeyPrefix(userId));
     });
   }
 

@@ -8,6 +8,7 @@ import { StoredCollection } from "../../../storage/StoredCollection";
 import { StoredDocument } from "../../../storage/StoredDocument";
 import {
   FAVOURITE_FORMAT,
+  FAVOURITE_KEY_PREFIX,
   type FavouriteChanges,
   type FavouriteService,
 } from "../../favourites/FavouriteService";
@@ -22,6 +23,8 @@ const changesSchema = z.object({
 
 const bookkeepingSchema = z.object({
   cursor: z.int(),
+  /** Sent with `cursor`, so that the server can tell that it was restored from an earlier backup. */
+  checkpoint: z.string().nullable(),
   /** The favourites that the server is known to have. Any local difference is an unsent change. */
   syncedFixtureIds: z.array(z.string()),
   /** Stored before it is sent, and sent unchanged until it is answered, so the server recognises a replay. */
@@ -30,7 +33,13 @@ const bookkeepingSchema = z.object({
   download: changesSchema.nullable(),
 });
 type Bookkeeping = z.infer<typeof bookkeepingSchema>;
-const EMPTY_BOOKKEEPING: Bookkeeping = { cursor: 0, syncedFixtureIds: [], upload: null, download: null };
+const EMPTY_BOOKKEEPING: Bookkeeping = {
+  cursor: 0,
+  checkpoint: null,
+  syncedFixtureIds: [],
+  upload: null,
+  download: null,
+};
 
 export interface FavouriteReplicaDependencies {
   readonly api: ApiClient;
@@ -42,6 +51,7 @@ export interface FavouriteReplicaDependencies {
 export class FavouriteReplica implements Replica {
   private readonly bookkeeping: StoredDocument<Bookkeeping>;
   private readonly suspendedFavourites: StoredCollection<Favourite>;
+  private readonly suspendedKeyPrefix: string;
 
   constructor(
     userId: string,
@@ -54,15 +64,17 @@ export class FavouriteReplica implements Replica {
       schema: bookkeepingSchema,
       initialValue: EMPTY_BOOKKEEPING,
     });
+    this.suspendedKeyPrefix = `${keyPrefix}suspendedFavourites/`;
     this.suspendedFavourites = new StoredCollection(dependencies.documents, {
       ...FAVOURITE_FORMAT,
-      keyPrefix: `${keyPrefix}suspendedFavourites/`,
+      keyPrefix: this.suspendedKeyPrefix,
     });
   }
 
   async restore(): Promise<void> {
     const { favourites, documents } = this.dependencies;
     await Promise.all([favourites.load(), this.bookkeeping.load(), this.suspendedFavourites.load()]);
+    await documents.moveUnreadableDocuments(this.suspendedKeyPrefix, FAVOURITE_KEY_PREFIX);
     // An unreadable favourite was not removed by the user: the server's copy is downloaded again.
     const unreadable = getUnreadableReasons(documents, FAVOURITE_FORMAT.userDataLabel);
     await this.bookkeeping.update((state) => {
@@ -92,19 +104,20 @@ export class FavouriteReplica implements Replica {
 
   async pull(signal: AbortSignal): Promise<void> {
     for (let hasMore = true; hasMore;) {
-      const query = { since: this.bookkeeping.getSnapshot().cursor };
+      const { cursor, checkpoint } = this.bookkeeping.getSnapshot();
+      const query = { since: cursor, checkpoint: checkpoint ?? undefined };
       const page = await this.dependencies.api.send(
         (http) => http.GET("/account/favourites", { params: { query } }),
         {
           signal,
         },
       );
-      if (page.records.length === 0) return;
+      if (page.records.length === 0 && page.checkpoint === checkpoint) return;
       const unreadable = getUnreadableReasons(this.dependencies.documents, FAVOURITE_FORMAT.userDataLabel);
       const records = page.records.filter(({ fixtureId }) => unreadable.get(fixtureId) !== "newer_version");
       await this.bookkeeping.update((state) => {
         const download = findRemoteChanges(records, new Set(state.syncedFixtureIds));
-        return { ...markSynced(state, download), cursor: page.cursor, download };
+        return { ...markSynced(state, download), cursor: page.cursor, checkpoint: page.checkpoint, download };
       });
       await this.applyDownload();
       hasMore = page.hasMore;
@@ -120,11 +133,12 @@ export class FavouriteReplica implements Replica {
   }
 
   async suspend(): Promise<void> {
-    const { favourites } = this.dependencies;
+    const { favourites, documents } = this.dependencies;
     await favourites.load();
     const visible = favourites.state.getSnapshot().recordsById;
     await this.suspendedFavourites.update(() => ({ put: [...visible.values()] }));
     await favourites.applyChanges({ added: [], removedFixtureIds: [...visible.keys()] });
+    await documents.moveUnreadableDocuments(FAVOURITE_KEY_PREFIX, this.suspendedKeyPrefix);
   }
 
   private listChanges(): FavouriteChanges {

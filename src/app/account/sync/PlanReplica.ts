@@ -6,8 +6,8 @@ import type { components } from "../../../protocol/schema.generated";
 import type { DocumentStorage } from "../../../storage/DocumentStorage";
 import { StoredCollection } from "../../../storage/StoredCollection";
 import { StoredDocument } from "../../../storage/StoredDocument";
-import { PLAN_FORMAT, type PlanService } from "../../plans/PlanService";
-import { getAccountKeyPrefix, getUnreadableReasons, type Replica } from "./Replica";
+import { PLAN_FORMAT, PLAN_KEY_PREFIX, type PlanService } from "../../plans/PlanService";
+import { getAccountKeyPrefix, getUnreadableReasons, type Replica, SUSPENDED_PLANS_SEGMENT } from "./Replica";
 
 /** A page of large plans can take a while on a venue's network. */
 const TIMEOUT_MS = 60_000;
@@ -18,6 +18,8 @@ type Version = z.infer<typeof versionSchema>;
 
 const bookkeepingSchema = z.object({
   cursor: z.int(),
+  /** Sent with `cursor`, so that the server can tell that it was restored from an earlier backup. */
+  checkpoint: z.string().nullable(),
   versionsByPlanId: z.record(z.string(), versionSchema),
   /** Stored before it is sent, and sent unchanged until it is answered, so the server recognises a replay. */
   upload: z.object({ operationId: z.string(), baseRevision: z.int(), plan: planSchema }).nullable(),
@@ -25,7 +27,13 @@ const bookkeepingSchema = z.object({
   download: z.object({ planId: z.string(), version: versionSchema.nullable() }).nullable(),
 });
 type Bookkeeping = z.infer<typeof bookkeepingSchema>;
-const EMPTY_BOOKKEEPING: Bookkeeping = { cursor: 0, versionsByPlanId: {}, upload: null, download: null };
+const EMPTY_BOOKKEEPING: Bookkeeping = {
+  cursor: 0,
+  checkpoint: null,
+  versionsByPlanId: {},
+  upload: null,
+  download: null,
+};
 
 export interface PlanReplicaDependencies {
   readonly api: ApiClient;
@@ -38,6 +46,7 @@ export interface PlanReplicaDependencies {
 export class PlanReplica implements Replica {
   private readonly bookkeeping: StoredDocument<Bookkeeping>;
   private readonly suspendedPlans: StoredCollection<Plan>;
+  private readonly suspendedKeyPrefix: string;
 
   constructor(
     userId: string,
@@ -50,15 +59,17 @@ export class PlanReplica implements Replica {
       schema: bookkeepingSchema,
       initialValue: EMPTY_BOOKKEEPING,
     });
+    this.suspendedKeyPrefix = keyPrefix + SUSPENDED_PLANS_SEGMENT;
     this.suspendedPlans = new StoredCollection<Plan>(dependencies.documents, {
       ...PLAN_FORMAT,
-      keyPrefix: `${keyPrefix}suspendedPlans/`,
+      keyPrefix: this.suspendedKeyPrefix,
     });
   }
 
   async restore(): Promise<void> {
     const { plans, documents } = this.dependencies;
     await Promise.all([plans.load(), this.bookkeeping.load(), this.suspendedPlans.load()]);
+    await documents.moveUnreadableDocuments(this.suspendedKeyPrefix, PLAN_KEY_PREFIX);
     // An unreadable plan was not deleted by the user: the server's copy is downloaded again.
     for (const planId of getUnreadableReasons(documents, PLAN_FORMAT.userDataLabel).keys()) {
       if (!this.getVersion(planId)) continue;
@@ -87,7 +98,8 @@ export class PlanReplica implements Replica {
   async pull(signal: AbortSignal): Promise<void> {
     const isFirstPull = this.bookkeeping.getSnapshot().cursor === 0;
     for (let hasMore = true; hasMore;) {
-      const query = { since: this.bookkeeping.getSnapshot().cursor };
+      const { cursor, checkpoint } = this.bookkeeping.getSnapshot();
+      const query = { since: cursor, checkpoint: checkpoint ?? undefined };
       const page = await this.dependencies.api.send(
         (http) => http.GET("/account/plans", { params: { query } }),
         {
@@ -102,7 +114,9 @@ export class PlanReplica implements Replica {
         }
       }
       await this.bookkeeping.update((state) =>
-        state.cursor === page.cursor ? state : { ...state, cursor: page.cursor },
+        state.cursor === page.cursor && state.checkpoint === page.checkpoint
+          ? state
+          : { ...state, cursor: page.cursor, checkpoint: page.checkpoint },
       );
       hasMore = page.hasMore;
     }
@@ -117,12 +131,16 @@ export class PlanReplica implements Replica {
   }
 
   async suspend(): Promise<void> {
-    const { plans } = this.dependencies;
+    const { plans, documents } = this.dependencies;
     await plans.load();
-    for (const plan of plans.listPlans()) {
-      await this.suspendedPlans.update(() => ({ put: [plan] }));
-      await plans.applyRemotePlan(plan.id, null, plan.updatedAt);
+    // A plan that is edited meanwhile is not removed, and is moved by the next pass.
+    while (plans.listPlans().length > 0) {
+      for (const plan of plans.listPlans()) {
+        await this.suspendedPlans.update(() => ({ put: [plan] }));
+        await plans.applyRemotePlan(plan.id, null, plan.updatedAt);
+      }
     }
+    await documents.moveUnreadableDocuments(PLAN_KEY_PREFIX, this.suspendedKeyPrefix);
   }
 
   private getVersion(planId: string): Version | undefined {

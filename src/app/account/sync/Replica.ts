@@ -18,8 +18,17 @@ export interface Replica {
   suspend(): Promise<void>;
 }
 
+const KEY_PREFIX = "accountSync/";
+export const SUSPENDED_PLANS_SEGMENT = "suspendedPlans/";
+
 export function getAccountKeyPrefix(userId: string): string {
-  return `accountSync/${userId}/`;
+  return `${KEY_PREFIX}${userId}/`;
+}
+
+/** Returns the IDs of the plans that are hidden until their account, whichever it is, signs in again. */
+export async function listSuspendedPlanIds(documents: DocumentStorage): Promise<string[]> {
+  const keys = await documents.listKeys(KEY_PREFIX);
+  return keys.flatMap((key) => key.split(SUSPENDED_PLANS_SEGMENT)[1] ?? []);
 }
 
 /** Returns why each unreadable record of a collection cannot be read, by record ID. */

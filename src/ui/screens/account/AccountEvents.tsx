@@ -3,19 +3,11 @@ import { useEffect } from "react";
 import { useToast } from "../../components/feedback/ToastProvider";
 import { useServices } from "../../hooks/useServices";
 
-/** Opens Sign-in when the server refuses the token, and announces a plan's kept version. Renders nothing. */
+/** Announces a plan's kept version. Renders nothing. */
 export function AccountEvents(): null {
-  const { session, accountSync } = useServices();
+  const { accountSync } = useServices();
   const navigation = useNavigation();
   const showToast = useToast();
-
-  useEffect(
-    () =>
-      session.subscribe(() => {
-        if (!session.getSnapshot().hasAnsweredSignIn) navigation.navigate("SignIn");
-      }),
-    [session, navigation],
-  );
 
   useEffect(
     () =>

@@ -61,6 +61,26 @@ test("a new code can be requested after the countdown", async () => {
   expect(app.device.requests.filter(({ url }) => url.endsWith("/auth/code"))).toHaveLength(2);
 });
 
+test("a refused token discards the text of an open form", async () => {
+  const app = await AccountDevice.launch(server, OWNER_EMAIL);
+  const { user } = await renderApp({ services: app.services, route: { name: "Support" } });
+  await user.paste(screen.getByLabelText("Subject"), "Private");
+  server.accountsByToken.clear();
+  await act(() => app.sync());
+  await screen.findByLabelText("E-mail address");
+  expect(screen.queryByDisplayValue("Private", { includeHiddenElements: true })).toBeNull();
+});
+
+test("a refused token closes an open dialog", async () => {
+  const app = await AccountDevice.launch(server, OWNER_EMAIL);
+  const { user } = await renderApp({ services: app.services, route: { name: "Settings" } });
+  await user.press(screen.getByRole("button", { name: /^Sign out/ }));
+  await screen.findByText("Sign out?");
+  server.accountsByToken.clear();
+  await act(() => app.sync());
+  expect(screen.queryByText("Sign out?")).toBeNull();
+});
+
 test("a refused token opens Sign-in with the address filled in", async () => {
   const app = await AccountDevice.launch(server, OWNER_EMAIL);
   await renderApp({ services: app.services });
