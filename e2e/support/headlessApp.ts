@@ -13,15 +13,16 @@ export async function launchHeadlessApp(device: FakeDevice, email: string): Prom
   return { ...(await createServices(device)), device, email };
 }
 
-/** Creates an account with `displayName` and signs a new device in to it. */
-export async function signInHeadless(stack: TemporaryStack, displayName: string) {
+/** Signs a new device in to an account with `displayName`, by default a new one. */
+export async function signInHeadless(
+  stack: TemporaryStack,
+  displayName: string,
+  email = createEmailAddress(displayName.toLowerCase().replace(/\W+/g, ".")),
+) {
   const device = new FakeDevice();
   device.apiBaseUrl = stack.apiUrl;
   device.handleRequest = fetch;
-  const app = await launchHeadlessApp(
-    device,
-    createEmailAddress(displayName.toLowerCase().replace(/\W+/g, ".")),
-  );
+  const app = await launchHeadlessApp(device, email);
   await app.session.signIn(
     app.email,
     await receiveCode(stack, app.email, () => app.session.requestCode(app.email)),

@@ -87,6 +87,20 @@ describe("storing", () => {
     expect(listTexts()).toEqual(["b"]);
   });
 
+  test("a write from a newer version is reported and outlasts an upload", async () => {
+    const { device } = await launchOfflineQueue();
+    const newerText = JSON.stringify({ schemaVersion: 2, data: {} });
+    device.values.entries.set("queue/ann/newer", newerText);
+    const relaunched = await launchQueue({ device: device.restart() });
+    await relaunched.enqueueAll("a");
+    relaunched.device.setConnected(true);
+    await relaunched.queue.flush();
+    expect(relaunched.documents.unreadableDocuments.getSnapshot()).toMatchObject([
+      { reason: "newer_version" },
+    ]);
+    expect(relaunched.device.values.entries.get("queue/ann/newer")).toBe(newerText);
+  });
+
   test("pending writes count towards the sync status", async () => {
     const { sync, enqueueAll } = await launchOfflineQueue();
     await enqueueAll("a", "b");
