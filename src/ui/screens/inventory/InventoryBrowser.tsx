@@ -7,6 +7,7 @@ import { Chip } from "../../components/controls/Chip";
 import { RaisedButton } from "../../components/controls/RaisedButton";
 import { StatusMessage } from "../../components/feedback/StatusMessage";
 import { SearchField } from "../../components/forms/SearchField";
+import { AboveKeyboard } from "../../components/layout/AboveKeyboard";
 import { useLocationDialogs } from "../../editors/useLocationDialogs";
 import { useInventory } from "../../hooks/useCompany";
 import { SEARCH_DEBOUNCE_MS, useDebouncedValue } from "../../hooks/useDebouncedValue";
@@ -78,13 +79,15 @@ export function InventoryBrowser(props: InventoryBrowserProps): ReactElement {
           onSelect={onSelect}
         />
       ) : (
-        <StatusMessage
-          icon="magnify-close"
-          title="No fixtures match"
-          message="Search by name, brand, notes or location."
-        >
-          <RaisedButton label="Clear filters" onPress={clearFilters} />
-        </StatusMessage>
+        <AboveKeyboard>
+          <StatusMessage
+            icon="magnify-close"
+            title="No fixtures match"
+            message="Search by name, brand, notes or location."
+          >
+            <RaisedButton label="Clear filters" onPress={clearFilters} />
+          </StatusMessage>
+        </AboveKeyboard>
       )}
     </>
   );
