@@ -2,6 +2,7 @@ import { storedValuesByKey } from "./support/nativeModules";
 import { configure, render, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { AppRegistry, NativeModules } from "react-native";
+import { findButton } from "./support/pressButton";
 import { createErrorResponse } from "./support/responses";
 
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
@@ -20,7 +21,6 @@ function loadEntry() {
 }
 
 const Root = loadEntry();
-const findButton = (name) => screen.findByRole("button", { name });
 
 // The tests share one process of the app, as Android's activities do, and run in this order.
 test("a fresh install replaces the splash screen with Sign-in", async () => {

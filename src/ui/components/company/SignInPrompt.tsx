@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { useIsServerReachable } from "../../hooks/useIsServerReachable";
 import { useObservable } from "../../hooks/useObservable";
 import { useServices } from "../../hooks/useServices";
 import { RaisedButton } from "../controls/RaisedButton";
@@ -10,8 +11,7 @@ export function SignInPrompt(): ReactElement {
   const navigation = useNavigation();
   const { sync } = useServices();
   const isOnline = useObservable(sync.isOnline);
-  const hasSyncFailed = useObservable(sync.phase, (phase) => phase === "failed");
-  const isReachable = isOnline && !hasSyncFailed;
+  const isReachable = useIsServerReachable();
   return (
     <StatusMessage
       icon={isReachable ? "account-group-outline" : "cloud-off-outline"}

@@ -18,6 +18,14 @@ test("one tap on the empty Home downloads the catalogue", async () => {
   expect(await screen.findByText("5 fixtures")).toBeOnTheScreen();
 });
 
+test("the empty Home leads to Offline Downloads", async () => {
+  await renderHome(await launchCatalogue());
+
+  await pressButton("Choose brands");
+
+  expect(await screen.findByRole("heading", { name: "Offline Downloads" })).toBeOnTheScreen();
+});
+
 test("typing narrows the results", async () => {
   const { typeSearch } = await renderHome(await launchWithEverything());
 

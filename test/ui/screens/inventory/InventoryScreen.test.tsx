@@ -7,9 +7,8 @@ import {
 } from "../../../support/company";
 import { buildConflict, buildInventoryFixture } from "../../../support/FakeInventory";
 import { buildPlan, buildRow } from "../../../support/planBuilders";
+import { findButton, pressButton } from "../../../support/pressButton";
 import { renderApp } from "../../../support/renderApp";
-
-const findButton = (name) => screen.findByRole("button", { name });
 
 async function openScreen(
   name,
@@ -19,7 +18,7 @@ async function openScreen(
   const route = { name, params: { companyId: COMPANY_ID, ...params } };
   const { user } = await renderApp({ services: launched.services, route, width });
   const fill = async (label, text) => user.paste(await screen.findByLabelText(label), text);
-  return { ...launched, user, fill, press: async (buttonName) => user.press(await findButton(buttonName)) };
+  return { ...launched, user, fill };
 }
 
 const openAddForm = (locationId = "Van") =>
@@ -27,15 +26,15 @@ const openAddForm = (locationId = "Van") =>
 
 describe("the list", () => {
   test("+ counts one more and marks the row as pending", async () => {
-    const { press } = await openScreen("Inventory");
-    await press("Add one Wash at Van");
+    await openScreen("Inventory");
+    await pressButton("Add one Wash at Van");
     expect(await findButton(/^Wash at Van, 3 units, pending/)).toBeOnTheScreen();
   });
 
   test("a count that cannot be stored says so", async () => {
-    const { press, device } = await openScreen("Inventory");
+    const { device } = await openScreen("Inventory");
     device.values.capacityBytes = 0;
-    await press("Add one Wash at Van");
+    await pressButton("Add one Wash at Van");
     expect(await screen.findByText(/^Couldn.t save on this device/)).toBeOnTheScreen();
   });
 
@@ -46,15 +45,15 @@ describe("the list", () => {
   });
 
   test("the total follows the location filter", async () => {
-    const { press } = await openScreen("Inventory");
-    await press("Filter by location");
-    await press("Warehouse, 14 units");
+    await openScreen("Inventory");
+    await pressButton("Filter by location");
+    await pressButton("Warehouse, 14 units");
     expect(await screen.findByText("Total 14 units")).toBeOnTheScreen();
   });
 
   test("on a tablet a chosen row opens beside the list", async () => {
-    const { press } = await openScreen("Inventory", { width: 1180 });
-    await press(/^Spot at Warehouse,/);
+    await openScreen("Inventory", { width: 1180 });
+    await pressButton(/^Spot at Warehouse,/);
     expect(await findButton("Add one Spot here")).toBeOnTheScreen();
     expect(await findButton("Add one Wash at Van")).toBeOnTheScreen();
   });
@@ -73,9 +72,9 @@ describe("the list", () => {
     app.serverInventory.conflicts = ["Van", "Stage"].map((locationName) =>
       buildConflict({ type: "overwritten", locationName }),
     );
-    const { press } = await openScreen("Inventory", { app });
+    await openScreen("Inventory", { app });
     await screen.findByText("Conflict (1 of 2): Wash at Van");
-    await press("Dismiss conflict");
+    await pressButton("Dismiss conflict");
     expect(await screen.findByText("Conflict: Wash at Stage")).toBeOnTheScreen();
   });
 });
@@ -84,9 +83,9 @@ describe("the form", () => {
   test.each(["", "-1", "1.5", "ten", "10000"])(
     "the quantity %j is refused beside the field",
     async (text) => {
-      const { fill, press, getQueueState } = await openAddForm();
+      const { fill, getQueueState } = await openAddForm();
       await fill("Quantity", text);
-      await press("Add to inventory");
+      await pressButton("Add to inventory");
       expect(await screen.findByText("Enter a whole number from 0 to 9,999.")).toBeOnTheScreen();
       expect(getQueueState().pendingCount).toBe(0);
     },
@@ -98,16 +97,16 @@ describe("the form", () => {
   });
 
   test("a total above the limit is refused beside the field", async () => {
-    const { fill, press } = await openAddForm();
+    const { fill } = await openAddForm();
     await fill("Quantity", "9999");
-    await press("Add to inventory");
+    await pressButton("Add to inventory");
     expect(await screen.findByText("A row can hold at most 9,999 units.")).toBeOnTheScreen();
   });
 
   test("leaving with unsaved text asks first", async () => {
-    const { fill, press } = await openAddForm();
+    const { fill } = await openAddForm();
     await fill("Notes", "Case 3");
-    await press("Back");
+    await pressButton("Back");
     expect(await screen.findByText("Discard changes?")).toBeOnTheScreen();
   });
 });
@@ -116,28 +115,28 @@ describe("a row", () => {
   const params = { rowKey: "Van/Wash" };
 
   test("is deleted once confirmed", async () => {
-    const { press, getRow } = await openScreen("InventoryRow", { params });
-    await press("Delete from this location");
-    await press("Delete");
+    const { getRow } = await openScreen("InventoryRow", { params });
+    await pressButton("Delete from this location");
+    await pressButton("Delete");
     await waitFor(() => expect(getRow("Van")).toBeUndefined());
   });
 
   test("is followed to its destination when all its units move", async () => {
-    const { press } = await openScreen("InventoryRow", { params });
-    await press("Move");
-    await press("To, Choose");
-    await press("Warehouse, 14 units");
+    await openScreen("InventoryRow", { params });
+    await pressButton("Move");
+    await pressButton("To, Choose");
+    await pressButton("Warehouse, 14 units");
     await findButton("To, Warehouse");
-    await press("Move");
+    await pressButton("Move");
     expect(await screen.findByText("12")).toBeOnTheScreen();
   });
 });
 
 test("a location's name that is taken is refused beside the field", async () => {
-  const { press, fill } = await openScreen("Locations");
-  await press("Add location");
+  const { fill } = await openScreen("Locations");
+  await pressButton("Add location");
   await fill("Location name", "van");
-  await press("Add");
+  await pressButton("Add");
   expect(await screen.findByText("Another location already has this name.")).toBeOnTheScreen();
 });
 

@@ -15,6 +15,25 @@ test("the totals say how many fixtures have no figure", async () => {
   expect(screen.getByText("Power: 3 fixtures not listed")).toBeVisible();
 });
 
+test("the totals are listed by position", async () => {
+  await renderPlan([
+    { position: "LX1", quantity: 2, powerW: 350 },
+    { position: "LX2", powerW: 120, universe: 2 },
+  ]);
+
+  await pressButton(/^Totals/);
+
+  expect(await screen.findByText("700 W")).toBeVisible();
+});
+
+test("a universe's map names its largest free block", async () => {
+  await renderPlan([{ footprint: 16 }, { footprint: 12, startAddress: 501 }]);
+
+  await pressButton(/^Universe maps/);
+
+  expect(await screen.findByText("1/017–1/500 · 484 ch")).toBeVisible();
+});
+
 test("auto-address uses the starting universe and the gap", async () => {
   const { fillField, getStoredRows } = await renderPlan([{}, {}]);
 

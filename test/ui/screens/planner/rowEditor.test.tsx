@@ -6,7 +6,7 @@ import { renderPlan } from "../../../support/renderPlan";
 
 async function openFirstRow(rows, services?) {
   const app = await renderPlan([{ fixtureName: "Spot", ...rows[0] }, ...rows.slice(1)], services);
-  await app.pressButton(new RegExp(`^\\d+ × ${app.plan.rows[0].fixtureName},`));
+  await pressButton(new RegExp(`^\\d+ × ${app.plan.rows[0].fixtureName},`));
   return app;
 }
 

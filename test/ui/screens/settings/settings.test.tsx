@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import type { TextExport } from "../../../../src/device/adapters";
+import { formatDateTime } from "../../../../src/domain/format/dates";
 import { AccountDevice, OWNER_EMAIL } from "../../../support/AccountDevice";
 import { FakeAccountServer } from "../../../support/FakeAccountServer";
 import { pressButton } from "../../../support/pressButton";
@@ -39,6 +40,12 @@ test("the sync section counts pending changes", async () => {
   await app.addFavourite("Spot");
   await openScreen("Settings");
   expect(screen.getByText("2 changes")).toBeVisible();
+});
+
+test("the sync section shows the time of the last sync", async () => {
+  await openScreen("Settings");
+  const syncTime = formatDateTime(app.services.sync.lastSyncAt.getSnapshot());
+  expect(await screen.findByText(syncTime)).toBeVisible();
 });
 
 test("imperial units can be chosen", async () => {
