@@ -151,6 +151,34 @@ describe("writes to a location deleted meanwhile", () => {
     expect(await fetchQuantities(company.owner)).toEqual({ "Warehouse: Wash": 10, "Van: Wash": 3 });
   });
 
+  test("a later count takes its units back from where the deletion moved them", async () => {
+    await sendWrite(company.owner, createAddition(1, 3, company.vanId));
+    await sendWrite(company.owner, createDeletion(2, company.warehouseId, company.vanId));
+
+    await sendWrite(company.member, company.createCount(3, 11));
+
+    expect(await fetchQuantities(company.owner)).toEqual({ "Warehouse: Wash": 11, "Van: Wash": 3 });
+  });
+
+  test("a later count takes them back after another write has restored the location", async () => {
+    const spotId = await publishTestFixture(server, { name: "Spot" });
+    await sendWrite(company.owner, createDeletion(2, company.warehouseId, company.vanId));
+    await sendWrite(company.member, company.createCount(3, 1, { fixtureId: spotId, base: null }));
+
+    await sendWrite(company.member, company.createCount(4, 11));
+
+    expect(await fetchQuantities(company.owner)).toEqual({ "Warehouse: Spot": 1, "Warehouse: Wash": 11 });
+  });
+
+  test("a later count leaves a destination that was counted since", async () => {
+    await sendWrite(company.owner, createDeletion(2, company.warehouseId, company.vanId));
+    await sendWrite(company.owner, createAddition(3, 4, company.vanId));
+
+    await sendWrite(company.member, company.createCount(4, 6));
+
+    expect(await fetchQuantities(company.owner)).toEqual({ "Warehouse: Wash": 6, "Van: Wash": 4 });
+  });
+
   test("a move into it restores the location", async () => {
     await sendWrite(company.owner, createDeletion(2, company.vanId));
 

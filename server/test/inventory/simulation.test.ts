@@ -74,10 +74,20 @@ describe.each([1, 2, 3, 4])("three devices with seed %i", (seed) => {
     }
   });
 
+  /** A count at a deleted location includes the units that it takes back from another. */
+  function isUndoneRelocation({ action, operationId }: HistoryEntry) {
+    return (
+      action === "move_out" &&
+      history.some((entry) => entry.operationId === operationId && entry.action === "set")
+    );
+  }
+
   test("every row write is in the history once, unless its device was told of its rejection", () => {
     for (const device of devices) {
       for (const { operationId, type } of device.writes.filter((write) => "fixtureId" in write)) {
-        const entries = history.filter((entry) => entry.operationId === operationId && entry.fixture);
+        const entries = history.filter(
+          (entry) => entry.operationId === operationId && entry.fixture && !isUndoneRelocation(entry),
+        );
         const expectedCounts = { rejected: 0, lost: 1, applied: type === "move" ? 2 : 1 };
         expect(entries).toHaveLength(expectedCounts[device.results.get(operationId)!.status]);
       }
@@ -98,7 +108,9 @@ describe.each([1, 2, 3, 4])("three devices with seed %i", (seed) => {
   });
 
   test("moves neither create nor destroy stock", () => {
-    const moves = history.filter((entry) => entry.movedQuantity !== null && !entry.lost);
+    const moves = history.filter(
+      (entry) => entry.movedQuantity !== null && !entry.lost && !isUndoneRelocation(entry),
+    );
 
     expect(moves.reduce((sum, entry) => sum + (entry.newQuantity ?? 0) - (entry.oldQuantity ?? 0), 0)).toBe(
       0,

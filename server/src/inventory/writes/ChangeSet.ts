@@ -2,6 +2,9 @@ import type { HistoryAction } from "../historySchemas.js";
 import type { HistoryRow, ItemRow, LocationRow, OperationRow } from "../inventoryTables.js";
 import type { WriteOutcome } from "../writeSchemas.js";
 
+/** The history entry of units that arrived at `locationId` because their own location was deleted. */
+export type Relocation = Pick<HistoryRow, "operationId" | "fixtureId" | "locationId" | "movedQuantity">;
+
 /** The part of a company's inventory that a batch can touch, read under the company's lock. */
 export interface StoredInventory {
   readonly companyId: string;
@@ -9,6 +12,7 @@ export interface StoredInventory {
   readonly items: readonly ItemRow[];
   readonly locations: readonly LocationRow[];
   readonly operations: readonly OperationRow[];
+  readonly relocations: readonly Relocation[];
   /** The batch's fixture IDs that exist in the catalogue. */
   readonly fixtureIds: ReadonlySet<string>;
   /** The batch's location IDs that belong to other companies. */

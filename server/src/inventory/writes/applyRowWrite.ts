@@ -2,6 +2,7 @@ import type { ItemRow } from "../inventoryTables.js";
 import type { WriteOfType, WriteOutcome } from "../writeSchemas.js";
 import { areValuesEqual, type ChangeSet, getRowValue, type Stamp } from "./ChangeSet.js";
 import { APPLIED, LOST, rejectWrite } from "./outcomes.js";
+import { undoRelocation } from "./relocations.js";
 import { resolveLocation, restoreLocationIfDeleted } from "./resolveLocation.js";
 
 /** Between members a tie goes to the greater operationId, so the order of arrival does not decide it. */
@@ -35,6 +36,7 @@ export function applyRowWrite(
     return LOST;
   }
   if (value) restoreLocationIfDeleted(changes, stamp, location);
+  if (value && base && current?.deleted) undoRelocation(changes, stamp, current, location);
   changes.applyRowChange(stamp, { ...change, isConflict: changesValue && !sawValue });
   return APPLIED;
 }

@@ -14,6 +14,7 @@ import {
 } from "../inventoryTables.js";
 import type { InventoryWrite } from "../writeSchemas.js";
 import { ChangeSet } from "./ChangeSet.js";
+import { selectRelocations } from "./relocations.js";
 
 /** What a batch names. Only that is read, so its cost does not grow with the inventory. */
 export interface BatchScope {
@@ -90,6 +91,16 @@ export async function loadChangeSet(
     .where(
       and(isAnyOf(inventoryItems.locationId, ownLocationIds), isAnyOf(inventoryItems.fixtureId, fixtureIds)),
     );
+  const relocations = await selectRelocations(transaction, companyId, items);
+  const missingIds = relocations
+    .map(({ locationId }) => locationId)
+    .filter((id) => !ownLocationIds.includes(id));
+  if (missingIds.length > 0) {
+    return loadChangeSet(transaction, company, userId, {
+      ...scope,
+      locationIds: [...scope.locationIds, ...missingIds],
+    });
+  }
   const operations = await transaction
     .select()
     .from(inventoryOperations)
@@ -105,6 +116,7 @@ export async function loadChangeSet(
     items,
     locations: ownLocations,
     operations,
+    relocations,
     fixtureIds,
     foreignLocationIds: new Set(foreignLocations.map(({ id }) => id)),
   };
