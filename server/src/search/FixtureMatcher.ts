@@ -12,6 +12,8 @@ interface Entry {
   readonly names: readonly SearchableText[];
   /** `names`, the brand's names, and brand and model as one text ("martinmac"). */
   readonly texts: readonly SearchableText[];
+  /** The letters of all `texts`, so that one substring search rules out most entries. */
+  readonly allLetters: string;
 }
 
 export interface FixtureMatch {
@@ -32,7 +34,8 @@ export class FixtureMatcher {
     this.entries = fixtures.map((fixture) => {
       const names = createTexts([fixture.name, ...fixture.aliases]);
       const fullName = new SearchableText(`${fixture.brandName} ${fixture.name}`);
-      return { fixture, names, texts: [...names, ...(textsByBrandId.get(fixture.brandId) ?? []), fullName] };
+      const texts = [...names, ...(textsByBrandId.get(fixture.brandId) ?? []), fullName];
+      return { fixture, names, texts, allLetters: texts.map(({ letters }) => letters).join(" ") };
     });
     const allNames = [...brands, ...fixtures].flatMap(({ name, aliases }) => [name, ...aliases]);
     this.vocabulary = [...new Set(allNames.flatMap(splitWords))];
@@ -84,6 +87,7 @@ function createTexts(names: readonly string[]): SearchableText[] {
 function scoreTerms(entry: Entry, terms: readonly string[]): number {
   let totalScore = 0;
   for (const term of terms) {
+    if (!entry.allLetters.includes(term)) return 0;
     const termScore = entry.texts.reduce((best, text) => Math.max(best, text.scoreTerm(term)), 0);
     if (termScore === 0) return 0;
     totalScore += termScore;
