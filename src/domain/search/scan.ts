@@ -1,3 +1,4 @@
+import { findEntriesContaining } from "./joinedText";
 import { scoreKey } from "./scoring";
 import type { SearchEntry } from "./searchKey";
 
@@ -11,11 +12,12 @@ export function scanEntries(
   buckets: ScoreBuckets,
   penalty = 0,
 ): void {
-  const longestTerm = terms.reduce((longest, term) => (term.length > longest.length ? term : longest), "");
-  // This loop runs for every fixture on every search; an iterator would double its cost on Hermes.
-  for (let index = 0; index < entries.length; index++) {
-    const entry = entries[index]!;
-    if (entry.text.indexOf(longestTerm) < 0) continue;
+  const [longestTerm = "", secondLongestTerm] = [...terms].sort((a, b) => b.length - a.length);
+  const candidates = findEntriesContaining(entries, longestTerm);
+  // This loop can run for every fixture; an iterator would double its cost on Hermes.
+  for (let index = 0; index < candidates.length; index++) {
+    const entry = candidates[index]!;
+    if (secondLongestTerm && !entry.text.includes(secondLongestTerm)) continue;
     const score = scoreKey(entry, terms);
     if (score > 0) (buckets[score > penalty ? score - penalty : 0] ??= []).push(entry);
   }

@@ -1,4 +1,5 @@
 import { hasFilters, matchesFilters, NO_FILTERS, type SearchFilters } from "./filters";
+import { findEntriesContaining } from "./joinedText";
 import { findMatches, rankEntries, scanEntries, type ScoreBuckets } from "./scan";
 import { findTerm } from "./scoring";
 import type { SearchEntry } from "./searchKey";
@@ -42,7 +43,7 @@ function scanCorrections(
   matches: CorrectedMatches,
 ): void {
   const unknownTerms = terms.filter(
-    (term) => !entries.some((entry) => entry.text.includes(term) && findTerm(entry, term, -1) >= 0),
+    (term) => !findEntriesContaining(entries, term).some((entry) => findTerm(entry, term, -1) >= 0),
   );
   if (unknownTerms.length > MAX_UNKNOWN_TERM_COUNT) return;
   for (const suspect of unknownTerms.length > 0 ? unknownTerms.slice(0, 1) : terms) {

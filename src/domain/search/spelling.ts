@@ -1,4 +1,5 @@
 import Fuse from "fuse.js";
+import { findEntriesContaining } from "./joinedText";
 import { FIELD_SEPARATOR, WORD_BOUNDARY, type SearchEntry } from "./searchKey";
 
 const MIN_TERM_LENGTH = 3;
@@ -85,8 +86,8 @@ export function findSplits(entries: readonly SearchEntry[], term: string): Corre
   for (let length = MIN_TERM_LENGTH; length <= term.length - MIN_TERM_LENGTH; length++) {
     const prefix = term.slice(0, length);
     const suffix = term.slice(length);
-    candidates = candidates.filter(({ text }) => text.includes(prefix));
-    if (candidates.some(({ text }) => text.includes(suffix))) {
+    candidates = findEntriesContaining(candidates, prefix);
+    if (findEntriesContaining(candidates, suffix).length > 0) {
       corrections.push({ terms: [prefix, suffix], errorCount: 1 });
     }
   }
