@@ -13,6 +13,10 @@ export interface CollectionDefinition<T> extends DocumentFormat<T> {
 export interface CollectionSnapshot<T> {
   readonly isLoaded: boolean;
   readonly recordsById: ReadonlyMap<string, T>;
+  /** One more than the previous snapshot's. */
+  readonly revision: number;
+  /** Includes the ID of every record that differs from the previous snapshot. */
+  readonly changedIds: readonly string[];
 }
 
 export interface CollectionChange<T> {
@@ -26,6 +30,8 @@ export class StoredCollection<T> implements Observable<CollectionSnapshot<T>> {
   private readonly state = new ObservableState<CollectionSnapshot<T>>({
     isLoaded: false,
     recordsById: this.recordsById,
+    revision: 0,
+    changedIds: [],
   });
   private readonly mutex = new Mutex();
   readonly getSnapshot = this.state.getSnapshot;
@@ -44,7 +50,7 @@ export class StoredCollection<T> implements Observable<CollectionSnapshot<T>> {
       for (const record of await this.storage.readDocuments(this.definition, keys)) {
         if (record !== undefined) this.recordsById.set(this.definition.getId(record), record);
       }
-      this.publishSnapshot();
+      this.publishSnapshot([...this.recordsById.keys()]);
     });
   }
 
@@ -67,7 +73,7 @@ export class StoredCollection<T> implements Observable<CollectionSnapshot<T>> {
         await this.storage.removeDocuments(removeIds.map((id) => keyPrefix + id));
         for (const id of removeIds) this.recordsById.delete(id);
       } finally {
-        this.publishSnapshot();
+        this.publishSnapshot([...put.map(getId), ...removeIds]);
       }
     });
   }
@@ -76,12 +82,14 @@ export class StoredCollection<T> implements Observable<CollectionSnapshot<T>> {
   async erase(): Promise<void> {
     await this.mutex.runExclusive(async () => {
       await this.storage.erasePrefix(this.definition.keyPrefix);
+      const erasedIds = [...this.recordsById.keys()];
       this.recordsById.clear();
-      this.publishSnapshot();
+      this.publishSnapshot(erasedIds);
     });
   }
 
-  private publishSnapshot(): void {
-    this.state.setSnapshot({ isLoaded: true, recordsById: this.recordsById });
+  private publishSnapshot(changedIds: readonly string[]): void {
+    const revision = this.getSnapshot().revision + 1;
+    this.state.setSnapshot({ isLoaded: true, recordsById: this.recordsById, revision, changedIds });
   }
 }

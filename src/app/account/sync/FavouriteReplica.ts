@@ -13,6 +13,7 @@ import {
   type FavouriteService,
 } from "../../favourites/FavouriteService";
 import { getAccountKeyPrefix, getUnreadableReasons, type Replica } from "./Replica";
+import { UnsentIdTracker } from "./UnsentIdTracker";
 
 const MAX_BATCH_SIZE = 500;
 
@@ -52,6 +53,7 @@ export class FavouriteReplica implements Replica {
   private readonly bookkeeping: StoredDocument<Bookkeeping>;
   private readonly suspendedFavourites: StoredCollection<Favourite>;
   private readonly suspendedKeyPrefix: string;
+  private readonly unsentIdTracker = new UnsentIdTracker();
 
   constructor(
     userId: string,
@@ -129,7 +131,11 @@ export class FavouriteReplica implements Replica {
   }
 
   countUnsentChanges(): number {
-    return countChanges(this.listChanges());
+    const { syncedFixtureIds } = this.bookkeeping.getSnapshot();
+    return this.unsentIdTracker.countUnsentIds(
+      this.dependencies.favourites.state.getSnapshot(),
+      syncedFixtureIds,
+    );
   }
 
   async suspend(): Promise<void> {
