@@ -1,11 +1,14 @@
 import { z } from "zod";
 import { serverLocationSchema, serverRowSchema } from "../domain/inventory/inventory";
+import { yieldToEventLoop } from "../domain/yieldToEventLoop";
 import type { DocumentFormat } from "./documentCodec";
 import type { DocumentStorage } from "./DocumentStorage";
 
 /** The cost of reading one more key, in rows. */
 const SEGMENT_WEIGHT = 20;
 const MIN_COMPACTION_WEIGHT = 2000;
+/** Loading handles this many rows between two turns of the event loop, so that it does not hold up launch. */
+export const ROWS_PER_TASK = 250;
 
 const segmentSchema = z.object({
   /** A snapshot replaces all earlier segments. */
@@ -20,7 +23,25 @@ const segmentSchema = z.object({
 
 export type LogSegment = Readonly<z.infer<typeof segmentSchema>>;
 
-const SEGMENT_FORMAT: DocumentFormat<LogSegment> = { schemaVersion: 1, schema: segmentSchema };
+/** `parseSegment` validates the rows. */
+const storedSegmentSchema = segmentSchema.extend({ rows: z.custom<readonly unknown[]>(Array.isArray) });
+type StoredSegment = z.infer<typeof storedSegmentSchema>;
+
+const SEGMENT_FORMAT: DocumentFormat<StoredSegment> = { schemaVersion: 1, schema: storedSegmentSchema };
+
+/** Resolves to equivalent segments of at most ROWS_PER_TASK rows each, or to null when a row is invalid. */
+async function parseSegment(stored: StoredSegment): Promise<LogSegment[] | null> {
+  const parts: LogSegment[] = [];
+  for (let start = 0; start === 0 || start < stored.rows.length; start += ROWS_PER_TASK) {
+    if (stored.rows.length >= ROWS_PER_TASK) await yieldToEventLoop();
+    const { data: rows } = segmentSchema.shape.rows.safeParse(
+      stored.rows.slice(start, start + ROWS_PER_TASK),
+    );
+    if (!rows) return null;
+    parts.push(start === 0 ? { ...stored, rows } : { ...stored, rows, isSnapshot: false, locations: [] });
+  }
+  return parts;
+}
 
 /**
  * The device's copy of one company's server rows: a snapshot followed by the changes since. A change
@@ -42,12 +63,13 @@ export class InventoryLog {
     const indexes = keys.map((key) => Number(key.slice(this.keyPrefix.length))).sort((a, b) => a - b);
     const documents = await this.documents.readDocuments(SEGMENT_FORMAT, this.getKeys(indexes));
     let segments: LogSegment[] = [];
-    documents.forEach((segment, position) => {
+    for (const [position, stored] of documents.entries()) {
+      const parts = stored && (await parseSegment(stored));
       const isContiguous = segments.length > 0 && indexes[position - 1] === (indexes[position] ?? 0) - 1;
-      if (segment?.isSnapshot) segments = [segment];
-      else if (segment && isContiguous) segments.push(segment);
+      if (parts && stored.isSnapshot) segments = parts;
+      else if (parts && isContiguous) segments.push(...parts);
       else segments = [];
-    });
+    }
     this.storedIndexes = indexes;
     this.weight = segments.reduce((sum, { rows }) => sum + rows.length + SEGMENT_WEIGHT, 0);
     return segments;

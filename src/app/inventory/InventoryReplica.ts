@@ -3,8 +3,9 @@ import { z } from "zod";
 import { addConflicts, conflictSchema, type InventoryConflict } from "../../domain/inventory/conflicts";
 import type { PendingEdit } from "../../domain/inventory/edits";
 import { LayeredInventory } from "../../domain/inventory/LayeredInventory";
+import { yieldToEventLoop } from "../../domain/yieldToEventLoop";
 import type { DocumentStorage } from "../../storage/DocumentStorage";
-import { InventoryLog, type LogSegment } from "../../storage/InventoryLog";
+import { InventoryLog, type LogSegment, ROWS_PER_TASK } from "../../storage/InventoryLog";
 import { StoredDocument } from "../../storage/StoredDocument";
 import type { CompanyService } from "../company/CompanyService";
 import { getCompanyParams } from "../company/fetchDirectory";
@@ -56,7 +57,10 @@ export class InventoryReplica {
     await this.storageMutex.runExclusive(async () => {
       if (this.isLoaded) return;
       const [segments] = await Promise.all([this.log.read(), this.conflicts.load()]);
-      for (const segment of segments) this.applySegment(segment);
+      for (const segment of segments) {
+        this.applySegment(segment);
+        if (segment.rows.length === ROWS_PER_TASK) await yieldToEventLoop();
+      }
       this.isLoaded = true;
       this.dependencies.onChange();
     });

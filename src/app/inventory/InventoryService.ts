@@ -31,8 +31,8 @@ export interface InventoryDependencies {
 
 const NO_COMPANY_STATE: InventoryState = { status: "no_company", view: new InventoryView(), conflicts: [] };
 
-function getStatus({ isComplete, hasPullFailed }: InventoryReplica): InventoryState["status"] {
-  if (isComplete) return "ready";
+function getStatus({ isLoaded, isComplete, hasPullFailed }: InventoryReplica): InventoryState["status"] {
+  if (isLoaded && isComplete) return "ready";
   return hasPullFailed ? "unavailable" : "loading";
 }
 
