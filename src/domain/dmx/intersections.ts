@@ -15,24 +15,29 @@ export interface RowInterval {
 export function findIntersectingRows(intervals: readonly RowInterval[]): Map<number, number[]> {
   const partnersByRow = new Map<number, number[]>();
 
-  /** Returns whether the row can take more partners. */
-  function addPartner(rowIndex: number, partnerIndex: number): boolean {
-    const partners = partnersByRow.get(rowIndex) ?? [];
-    if (partners.length < MAX_PARTNER_COUNT && !partners.includes(partnerIndex)) partners.push(partnerIndex);
-    partnersByRow.set(rowIndex, partners);
+  /** Returns whether `partners` can take more. */
+  function addPartner(partners: number[], { rowIndex }: RowInterval): boolean {
+    if (partners.length < MAX_PARTNER_COUNT && !partners.includes(rowIndex)) partners.push(rowIndex);
     return partners.length < MAX_PARTNER_COUNT;
   }
 
   // The earlier intervals with the highest ends, in descending order of end.
   const furthestIntervals: RowInterval[] = [];
   intervals.forEach((interval, index) => {
+    const intersectsEarlier = (furthestIntervals[0]?.end ?? -Infinity) >= interval.start;
+    const intersectsLater = (intervals[index + 1]?.start ?? Infinity) <= interval.end;
+    if (!intersectsEarlier && !intersectsLater) return;
+
+    const partners = partnersByRow.get(interval.rowIndex) ?? [];
+    partnersByRow.set(interval.rowIndex, partners);
     for (const earlier of furthestIntervals) {
-      if (earlier.end < interval.start || !addPartner(interval.rowIndex, earlier.rowIndex)) break;
+      if (earlier.end < interval.start || !addPartner(partners, earlier)) break;
     }
     for (let laterIndex = index + 1; ; laterIndex++) {
       const later = intervals[laterIndex];
-      if (!later || later.start > interval.end || !addPartner(interval.rowIndex, later.rowIndex)) break;
+      if (!later || later.start > interval.end || !addPartner(partners, later)) break;
     }
+    if (interval.end <= (furthestIntervals[MAX_PARTNER_COUNT - 1]?.end ?? -Infinity)) return;
     const rank = furthestIntervals.findIndex((earlier) => earlier.end < interval.end);
     furthestIntervals.splice(rank === -1 ? furthestIntervals.length : rank, 0, interval);
     if (furthestIntervals.length > MAX_PARTNER_COUNT) furthestIntervals.pop();
