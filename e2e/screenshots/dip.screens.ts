@@ -1,5 +1,6 @@
 import { launchApp, openTab } from "../support/app";
 import { captureScreen } from "../support/captureScreen";
+import { submitPrompt } from "../support/company";
 import { fillFields, getButton } from "../support/planner";
 import { test } from "../support/test";
 
@@ -24,4 +25,13 @@ test("DIP Switch", async ({ page }) => {
   await getButton(page, "Done").click();
   await page.getByRole("dialog").waitFor({ state: "hidden" });
   await captureScreen(page, "dip-other-layout");
+});
+
+test("DIP Switch at an address where the unit does not fit", async ({ page }) => {
+  await launchApp(page);
+  await openTab(page, "DIP");
+  await getButton(page, /^Step by/).click();
+  await submitPrompt(page, "20", "Save");
+  await fillFields(page, { "DMX address": "501" });
+  await captureScreen(page, "dip-past-universe");
 });
