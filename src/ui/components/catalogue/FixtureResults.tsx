@@ -24,6 +24,7 @@ export interface FixtureListOptions {
   readonly fixtureIds?: ReadonlySet<string>;
   readonly selectedId?: string | null;
   readonly renderBadge?: (fixture: FixtureSummary) => ReactNode;
+  readonly columnCount?: number;
   /** Offered while no brand is downloaded. */
   readonly onChooseBrands?: () => void;
 }
@@ -37,6 +38,7 @@ interface FixtureResultsProps extends FixtureListOptions {
 /** Memoised, so that a keystroke renders only the search field until the debounce ends. */
 export const FixtureResults = memo(function FixtureResults(props: FixtureResultsProps): ReactElement {
   const { text, filters, fixtureIds, selectedId, renderBadge, onSelect, onClear, onChooseBrands } = props;
+  const { columnCount = 1 } = props;
   const { catalogue } = useServices();
   const hasIndex = useObservable(catalogue.state, ({ index }) => index !== null);
   const hasBrands = useHasStoredBrands();
@@ -73,8 +75,10 @@ export const FixtureResults = memo(function FixtureResults(props: FixtureResults
         {isCorrected ? `No exact match · ${fixtureCount} with a similar name` : fixtureCount}
       </AppText>
       <FlashList
+        key={columnCount}
         ref={listRef}
         data={fixtures}
+        numColumns={columnCount}
         keyExtractor={({ id }) => id}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"

@@ -71,7 +71,7 @@ export const FixtureRow = memo(function FixtureRow(props: FixtureRowProps): Reac
 });
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.md, backgroundColor: colours.background },
+  row: { flexGrow: 1, paddingHorizontal: spacing.md, backgroundColor: colours.background },
   selected: { backgroundColor: colours.surface },
   pressed: { backgroundColor: colours.pressed },
   selectionMark: {
@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     backgroundColor: colours.accent,
   },
   content: {
+    flexGrow: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,

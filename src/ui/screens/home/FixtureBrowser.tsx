@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState, type ComponentProps, type ReactElement } from "react";
-import { Keyboard } from "react-native";
+import { Keyboard, useWindowDimensions } from "react-native";
 import type { FixtureSummary } from "../../../domain/catalogue/fixture";
 import { FixtureSearchList } from "../../components/catalogue/FixtureSearchList";
 import { IllustrationGroup } from "../../components/catalogue/IllustrationGroup";
@@ -10,12 +10,16 @@ import { useHasStoredBrands } from "../../hooks/useBrandListing";
 import { useIsWideLayout } from "../../hooks/useLayout";
 import { FixtureDetailView } from "../fixture/FixtureDetailView";
 
+/** The width, at normal text size, that two fixture rows need side by side. */
+const TWO_COLUMN_WIDTH = 720;
+
 type FixtureBrowserProps = Pick<ComponentProps<typeof FixtureSearchList>, "brandRequest" | "fixtureIds">;
 
 /** The fixture search with, in the wide layout, the chosen fixture beside it. */
 export function FixtureBrowser(props: FixtureBrowserProps): ReactElement {
   const navigation = useNavigation();
   const isWide = useIsWideLayout();
+  const { width, fontScale } = useWindowDimensions();
   const hasBrands = useHasStoredBrands();
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
@@ -34,6 +38,7 @@ export function FixtureBrowser(props: FixtureBrowserProps): ReactElement {
       list={
         <FixtureSearchList
           {...props}
+          columnCount={!isWide && width / fontScale >= TWO_COLUMN_WIDTH ? 2 : 1}
           selectedId={isWide ? selectedId : null}
           onSelect={openFixture}
           onChooseBrands={() => navigation.navigate("Downloads")}
