@@ -57,6 +57,10 @@ describe("files as spreadsheets save them", () => {
       "header synonyms",
       formatText({ header: ["Warehouse", "Manufacturer", " Model ", "Qty. (pcs)", "Comments"] }),
     ],
+    [
+      "titles of several words",
+      formatText({ header: ["Stored at", "Make", "Model name", "Qty in stock", "Remarks"] }),
+    ],
     ["a repeated header", `${formatText()}${HEADER.join(",")}`],
     ["XLSX", workbook],
   ])("a file with %s gives the clean file's rows", async (_form, content) => {

@@ -24,6 +24,12 @@ export function createInitialChoices({ fixtures, locations }: StockPreview): Imp
   return { fixtures: fixtures.map(({ match }) => match), locations };
 }
 
+/** The distinct names of the locations that the import would create. */
+export function listNewLocationNames({ locations }: ImportChoices): string[] {
+  const names = locations.filter(({ name, locationId }) => name && !locationId).map(({ name }) => name);
+  return [...new Map(names.map((name) => [name.toLowerCase(), name])).values()];
+}
+
 /** Leaves out the rows that have no fixture or no location yet. */
 export function groupImportRows(rows: readonly PreviewRow[], choices: ImportChoices): PlannedRow[] {
   const groups = new Map<string, Omit<PlannedRow, "quantity"> & { fileRows: PreviewRow[] }>();

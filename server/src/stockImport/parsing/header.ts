@@ -10,16 +10,19 @@ const COLUMN_TITLES = {
   fixture: [
     "fixture", "fixtures", "fixturename", "fixturemodel", "model", "modelname", "product",
     "productname", "itemname", "luminaire", "instrument", "equipment", "name", "item",
-    "fixturetype", "itemdescription", "description",
+    "makemodel", "makeandmodel", "fixturetype", "itemdescription", "description",
   ],
   quantity: [
     "quantity", "qty", "count", "stockcount", "instock", "stock", "quantityonhand", "qtyonhand",
-    "onhand", "units", "amount", "totalquantity", "totalqty",
+    "onhand", "quantityinstock", "qtyinstock", "stockquantity", "stockqty", "stocklevel",
+    "unitsinstock", "numberinstock", "noinstock", "counted", "quantitycounted", "qtycounted",
+    "quantityowned", "qtyowned", "owned", "quantityheld", "qtyheld", "numberofunits", "noofunits",
+    "units", "pieces", "pcs", "amount", "totalquantity", "totalqty", "totalstock",
   ],
   brand: ["brand", "brandname", "manufacturer", "make", "mfr", "mfg"],
   location: [
     "location", "locationname", "storagelocation", "stocklocation", "warehouse", "store",
-    "storage", "site", "room",
+    "storage", "site", "room", "currentlocation", "storedat", "where", "depot", "venue",
   ],
   notes: ["notes", "note", "comments", "comment", "remarks", "remark"],
   fixtureId: ["fixtureid"],

@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from "react";
 import { groupBy } from "../../../domain/groupBy";
 import { locationNameSchema } from "../../../domain/inventory/inventoryForms";
+import { type ImportChoices, listNewLocationNames } from "../../../domain/stockImport/importPlan";
 import type { PreviewLocation } from "../../../domain/stockImport/stockPreview";
 import { SummaryRow } from "../../components/controls/SummaryRow";
 import { useLocationDialogs } from "../../editors/useLocationDialogs";
@@ -12,13 +13,22 @@ import { ReviewList, type ReviewSectionProps } from "./ReviewList";
 const NEW_LOCATION = "new";
 
 /** Unlike `useLocationDialogs().chooseLocation`, this creates nothing: the import does, once it is confirmed. */
-function useDestinationDialog(): (nameInFile: string) => Promise<PreviewLocation | null> {
+function useDestinationDialog(
+  choices: ImportChoices,
+): (nameInFile: string) => Promise<PreviewLocation | null> {
   const { inventory } = useServices();
   const { chooseOption, promptValue } = useDialogs();
   const { listLocationOptions } = useLocationDialogs();
 
   return async (nameInFile) => {
-    const options = listLocationOptions();
+    const options = [
+      ...listLocationOptions(),
+      ...listNewLocationNames(choices).map((name) => ({
+        value: `${NEW_LOCATION}:${name}`,
+        label: name,
+        icon: "map-marker-plus-outline" as const,
+      })),
+    ];
     const value = await chooseOption({
       title: nameInFile === "" ? "Where are these fixtures?" : `Where is “${nameInFile}”?`,
       options: [...options, { value: NEW_LOCATION, label: "New location", icon: "plus" }],
@@ -41,7 +51,7 @@ function useDestinationDialog(): (nameInFile: string) => Promise<PreviewLocation
 
 export function LocationSection({ plan, header }: ReviewSectionProps): ReactElement {
   const { preview, choices, setLocation } = plan;
-  const chooseDestination = useDestinationDialog();
+  const chooseDestination = useDestinationDialog(choices);
   const items = useMemo(() => {
     const rowsByIndex = groupBy(preview.rows, (row) => row.locationIndex);
     const all = preview.locations.map((inFile, index) => ({

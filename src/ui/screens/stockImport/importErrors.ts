@@ -21,7 +21,8 @@ export function describeImportError(error: unknown): string {
   );
   return describeError(error, {
     ...COMPANY_ERROR_MESSAGES,
-    header_not_found: "No row has the column titles. Add one with at least “Fixture” and “Quantity”.",
+    header_not_found:
+      "The fixture or quantity column wasn't found. Title them “Fixture” and “Quantity” in the file, then choose it again.",
     ambiguous_column: `Row ${rowNumber} has more than one column titled “${title}”. Rename or remove the others.`,
     no_rows: "The file has column titles but no stock below them.",
     malformed_quotes: `Row ${rowNumber} has a quotation mark that is not closed. Correct it, or save the file as XLSX.`,

@@ -1,6 +1,7 @@
 import type { ComponentType } from "react";
 import { formatCount, formatNumber } from "../../../domain/format/numbers";
 import { sumQuantities } from "../../../domain/inventory/inventory";
+import { listNewLocationNames } from "../../../domain/stockImport/importPlan";
 import type { IconName } from "../../components/Icon";
 import { FixtureSection } from "./FixtureSection";
 import { LocationSection } from "./LocationSection";
@@ -21,7 +22,7 @@ export interface ReviewSection {
 export function listReviewSections({ preview, choices, includedRows }: ImportPlan): ReviewSection[] {
   const openNameCount = choices.fixtures.filter((choice) => choice === null).length;
   const isLocationMissing = choices.locations.some(({ name }) => name === "");
-  const newLocationCount = choices.locations.filter(({ locationId }) => locationId === null).length;
+  const newLocationCount = listNewLocationNames(choices).length;
   const locationStatus = newLocationCount > 0 ? `${formatNumber(newLocationCount)} new` : "All known";
   const sections: ReviewSection[] = [
     {

@@ -78,6 +78,20 @@ test("a retry after a lost response repeats the same operation", async () => {
   expect(bodies[1]).toEqual(bodies[0]);
 });
 
+test("rows without a location can join a location that the file adds", async () => {
+  const locations = [
+    { name: "Dock", locationId: null },
+    { name: "", locationId: null },
+  ];
+  const user = await chooseFile(async () => createJsonResponse({ ...buildPreview(), locations }));
+  await user.press(await screen.findByRole("tab", { name: /^Locations/ }));
+  await user.press(await screen.findByRole("button", { name: /^Choose a location/ }));
+
+  await user.press(await screen.findByRole("button", { name: "Dock" }));
+
+  expect(await screen.findByRole("tab", { name: "Locations, 1 new" })).toBeOnTheScreen();
+});
+
 test("leaving after a decision asks first", async () => {
   const user = await chooseFile(async () => createJsonResponse(buildPreview()));
   await user.press(await screen.findByRole("button", { name: "Skip Spott" }));
