@@ -1,5 +1,6 @@
 import { createContext, useCallback, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { DoubleTapGuard } from "../controls/DoubleTapGuard";
 
 /** Renders a Dialog that calls `close` with its result, or with null when dismissed. */
 export type RenderDialog<T> = (close: (result: T | null) => void) => ReactNode;
@@ -40,6 +41,7 @@ export function DialogProvider({ children }: { readonly children: ReactNode }): 
       {dialogs.map(({ id, content }, index) => (
         <View key={id} aria-hidden={index < dialogs.length - 1} style={StyleSheet.absoluteFill}>
           {content}
+          <DoubleTapGuard />
         </View>
       ))}
     </DialogContext>

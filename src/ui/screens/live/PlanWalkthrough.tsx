@@ -1,9 +1,10 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { type ReactElement, useCallback } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { Plan } from "../../../domain/dmx/plan";
 import { formatMode, formatUnitNumber } from "../../../domain/dmx/planLabels";
 import { isUnitTicked } from "../../../domain/live/unitTicks";
+import { DoubleTapGuard } from "../../components/controls/DoubleTapGuard";
 import { RaisedButton } from "../../components/controls/RaisedButton";
 import { Dialog } from "../../components/dialogs/Dialog";
 import { Notice } from "../../components/feedback/Notice";
@@ -107,14 +108,16 @@ export function PlanWalkthrough({ plan, onClose }: PlanWalkthroughProps): ReactE
       </UnitDisplay>
       <ActionBar>
         {renderStepButton(-1)}
-        <RaisedButton
-          label={isTicked ? "Remove tick" : "Mark as set"}
-          icon={isTicked ? "undo" : "check-bold"}
-          variant={isTicked ? "neutral" : "accent"}
-          onPress={() => toggleTick(unit)}
-          height={BUTTON_SIZE}
-          style={actionBarStyles.button}
-        />
+        <View style={actionBarStyles.button}>
+          <RaisedButton
+            label={isTicked ? "Remove tick" : "Mark as set"}
+            icon={isTicked ? "undo" : "check-bold"}
+            variant={isTicked ? "neutral" : "accent"}
+            onPress={() => toggleTick(unit)}
+            height={BUTTON_SIZE}
+          />
+          <DoubleTapGuard key={tickedCount} />
+        </View>
         {renderStepButton(1)}
       </ActionBar>
     </>
