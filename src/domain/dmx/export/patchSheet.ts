@@ -36,7 +36,7 @@ const STYLES = `${UNIT_WARNING_STYLES}
 .totals tbody:last-child tr:last-child td { border-bottom: 1pt solid #000; font-weight: bold; }
 .totals .note { font-weight: normal; }
 .units td { padding-top: 0.8mm; padding-bottom: 0.8mm; }
-.units th:nth-child(3) { width: 12%; }
+.units th:nth-child(3), .units th:nth-child(5) { width: 12%; }
 `;
 
 function renderAddressErrors(plan: Plan): HtmlValue {
