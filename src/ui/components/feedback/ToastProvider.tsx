@@ -2,7 +2,9 @@ import { createContext, useEffect, useState, type ReactElement, type ReactNode }
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useObservable } from "../../hooks/useObservable";
 import { useRequiredContext } from "../../hooks/useRequiredContext";
+import { useServices } from "../../hooks/useServices";
 import { colours, radii, sizes, spacing } from "../../theme/theme";
 import { AppText } from "../AppText";
 import { IconButton } from "../controls/IconButton";
@@ -30,6 +32,10 @@ export function useToast(): (toast: Toast) => void {
 export function ToastProvider({ children }: { readonly children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
   const { bottom } = useSafeAreaInsets();
+  // CompareBar lifts a tab's ActionBar by its own height.
+  const compareBarHeight = useObservable(useServices().compare.state, ({ fixtures }) =>
+    fixtures.length > 0 ? sizes.rowHeight : 0,
+  );
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -50,7 +56,7 @@ export function ToastProvider({ children }: { readonly children: ReactNode }): R
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <KeyboardStickyView style={[styles.container, { bottom: bottom + BOTTOM_OFFSET }]}>
+        <KeyboardStickyView style={[styles.container, { bottom: bottom + compareBarHeight + BOTTOM_OFFSET }]}>
           <View style={[styles.toast, toast.isError && styles.errorToast]}>
             {toast.isError && <Icon name="alert-circle-outline" size="md" tone="error" />}
             <AppText role={toast.isError ? "alert" : "status"} style={styles.message}>
