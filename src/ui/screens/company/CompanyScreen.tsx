@@ -42,7 +42,11 @@ function NoCompany(): ReactElement {
       <StatusMessage
         icon="account-group-outline"
         title="You're not in a company yet"
-        message={`Create one to share an inventory with your crew, or ask an owner to invite ${email}.`}
+        message={
+          isInvited
+            ? "Accept an invite above, or create a company of your own."
+            : `Create one to share an inventory with your crew, or ask an owner to invite ${email}.`
+        }
       >
         <RaisedButton
           label="Create company"
