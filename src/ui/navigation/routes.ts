@@ -21,7 +21,7 @@ export type StackParamList = {
   Downloads: undefined;
 
   // Fixture
-  FixtureDetail: { readonly fixtureId: string };
+  FixtureDetail: { readonly fixtureId: string; readonly footprint?: number | null };
   Photos: { readonly fixtureName: string; readonly photos: readonly Media[]; readonly initialIndex: number };
   Manual: { readonly manual: Media; readonly brandId: string };
 

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { memo, type ReactElement, type ReactNode } from "react";
+import { memo, useCallback, type ReactElement, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { FixtureSummary } from "../../../domain/catalogue/fixture";
 import { formatCount } from "../../../domain/format/numbers";
@@ -19,7 +19,8 @@ import { DownloadPrompt } from "./DownloadPrompt";
 import { FixtureRow } from "./FixtureRow";
 
 export interface FixtureListOptions {
-  readonly onSelect: (fixture: FixtureSummary) => void;
+  /** `footprint` is the value of the footprint filter. */
+  readonly onSelect: (fixture: FixtureSummary, footprint: number | null) => void;
   /** Restricts the list to these fixtures. Keep its identity stable between renders. */
   readonly fixtureIds?: ReadonlySet<string>;
   readonly selectedId?: string | null;
@@ -45,6 +46,10 @@ export const FixtureResults = memo(function FixtureResults(props: FixtureResults
   const { fixtures, terms, isCorrected, onlineStatus } = useFixtureSearch(text, filters, fixtureIds);
   const refreshControl = usePullToRefresh();
   const listRef = useScrollReset<FixtureSummary>(text, filters);
+  const selectFixture = useCallback(
+    (fixture: FixtureSummary) => onSelect(fixture, filters.footprint),
+    [onSelect, filters.footprint],
+  );
 
   const isFiltered = hasFilters(filters);
   const isBrowsing = text === "" && !isFiltered && !fixtureIds;
@@ -90,7 +95,7 @@ export const FixtureResults = memo(function FixtureResults(props: FixtureResults
             highlightTerms={terms}
             isSelected={item.id === selectedId}
             badge={renderBadge?.(item)}
-            onPress={onSelect}
+            onPress={selectFixture}
           />
         )}
       />

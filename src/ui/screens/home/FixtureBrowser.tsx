@@ -8,6 +8,7 @@ import { StatusMessage } from "../../components/feedback/StatusMessage";
 import { SplitView } from "../../components/layout/SplitView";
 import { useHasStoredBrands } from "../../hooks/useBrandListing";
 import { useIsWideLayout } from "../../hooks/useLayout";
+import type { StackParamList } from "../../navigation/routes";
 import { FixtureDetailView } from "../fixture/FixtureDetailView";
 
 /** The width, at normal text size, that two fixture rows need side by side. */
@@ -21,38 +22,38 @@ export function FixtureBrowser(props: FixtureBrowserProps): ReactElement {
   const isWide = useIsWideLayout();
   const { width, fontScale } = useWindowDimensions();
   const hasBrands = useHasStoredBrands();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [selection, setSelection] = useState<StackParamList["FixtureDetail"] | null>(null);
 
   const openFixture = useCallback(
-    ({ id }: FixtureSummary) => {
+    ({ id }: FixtureSummary, footprint: number | null) => {
       Keyboard.dismiss();
-      if (isWide) setSelectedId(id);
-      else navigation.navigate("FixtureDetail", { fixtureId: id });
+      if (isWide) setSelection({ fixtureId: id, footprint });
+      else navigation.navigate("FixtureDetail", { fixtureId: id, footprint });
     },
     [isWide, navigation],
   );
 
   return (
     <SplitView
-      isDetailHidden={!hasBrands && selectedId === null}
+      isDetailHidden={!hasBrands && selection === null}
       list={
         <FixtureSearchList
           {...props}
           columnCount={!isWide && width / fontScale >= TWO_COLUMN_WIDTH ? 2 : 1}
-          selectedId={isWide ? selectedId : null}
+          selectedId={isWide ? selection?.fixtureId : null}
           onSelect={openFixture}
           onChooseBrands={() => navigation.navigate("Downloads")}
         />
       }
       detail={
-        selectedId === null ? (
+        selection === null ? (
           <StatusMessage
             picture={<IllustrationGroup bodyShapes={["par", "moving_beam", "fresnel"]} />}
             title="Choose a fixture"
             message="Its specifications, DMX modes and channels appear here."
           />
         ) : (
-          <FixtureDetailView fixtureId={selectedId} />
+          <FixtureDetailView {...selection} />
         )
       }
     />

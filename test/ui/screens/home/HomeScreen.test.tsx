@@ -71,6 +71,16 @@ test("the footprint filter keeps fixtures with a mode of that size", async () =>
   expect(screen.getByText("Sharpy")).toBeOnTheScreen();
 });
 
+test("a fixture found by footprint opens on the mode of that size", async () => {
+  const { user } = await renderHome(await launchWithEverything());
+  await pressButton("Filter by footprint");
+  await user.type(screen.getByLabelText("Number of channels"), "25", { submitEditing: true });
+
+  await pressButton(/MAC Aura/);
+
+  expect(await screen.findByRole("radio", { name: "Extended · 25" })).toBeChecked();
+});
+
 test("the power filter takes a typed range", async () => {
   const { user } = await renderHome(await launchWithEverything());
 
