@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import type { ReactElement } from "react";
+import { type ReactElement, useCallback } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import type { FixtureSummary } from "../../../domain/catalogue/fixture";
 import { useIsTablet } from "../../hooks/useLayout";
@@ -28,8 +28,10 @@ export function SavedFixtureList<Entry extends { readonly fixture: FixtureSummar
   const { width, fontScale } = useWindowDimensions();
   const columnCount = isTablet ? Math.max(Math.floor(width / (MIN_TILE_WIDTH * fontScale)), 2) : 1;
   const SavedFixture = isTablet ? SavedFixtureTile : SavedFixtureRow;
-  const openFixture = ({ id }: FixtureSummary): void =>
-    navigation.navigate("FixtureDetail", { fixtureId: id });
+  const openFixture = useCallback(
+    ({ id }: FixtureSummary) => navigation.navigate("FixtureDetail", { fixtureId: id }),
+    [navigation],
+  );
 
   return (
     <FlashList

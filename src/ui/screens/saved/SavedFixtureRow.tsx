@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from "react";
+import { useLayoutEffect, useRef, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import type { FixtureSummary } from "../../../domain/catalogue/fixture";
@@ -25,19 +25,15 @@ export function SavedFixtureRow(props: SavedFixtureProps): ReactElement {
   const { listName, onOpen, onRemove } = props;
   const fixture = useFixtureSummary(props.fixture.id) ?? props.fixture;
   const swipeable = useRef<SwipeableMethods>(null);
+  // A recycled row would otherwise inherit an open swipe. A `key` would remount each row that scrolls in.
+  useLayoutEffect(() => swipeable.current?.reset(), [fixture.id]);
 
   async function removeSwipedRow(): Promise<void> {
     if (!(await onRemove())) swipeable.current?.close();
   }
 
   return (
-    // A recycled row would otherwise inherit an open swipe.
-    <Swipeable
-      key={fixture.id}
-      ref={swipeable}
-      renderRightActions={renderRemoveAction}
-      onSwipeableOpen={removeSwipedRow}
-    >
+    <Swipeable ref={swipeable} renderRightActions={renderRemoveAction} onSwipeableOpen={removeSwipedRow}>
       <View style={styles.row}>
         <View style={styles.fixture}>
           <FixtureRow fixture={fixture} onPress={onOpen} />
