@@ -5,7 +5,7 @@ import { spacing, textStyles } from "../../theme/theme";
 import { AppText } from "../AppText";
 import { FieldError } from "../forms/FieldError";
 import { INPUT_APPEARANCE, inputStyles } from "../forms/TextField";
-import { RaisedButton } from "./RaisedButton";
+import { StepButton } from "./StepButton";
 
 const BUTTON_SIZES = { row: { width: 64, height: 60 }, display: { width: 72, height: 92 } } as const;
 /** Above this font scale a label no longer fits beside the buttons. */
@@ -33,15 +33,13 @@ export function StepperField(props: StepperFieldProps): ReactElement {
   const isLabelInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE && !isDisplay;
 
   const renderButton = (direction: 1 | -1): ReactElement => (
-    <RaisedButton
-      isIconOnly
-      variant="neutral"
-      icon={direction === 1 ? "plus" : "minus"}
+    <StepButton
+      direction={direction}
       label={`${direction === 1 ? "Increase" : "Decrease"} ${label}`}
       isDisabled={!canStep(direction)}
       onPress={() => onStep(direction)}
-      height={BUTTON_SIZES[variant].height}
-      style={{ width: BUTTON_SIZES[variant].width }}
+      iconSize="lg"
+      faceStyle={BUTTON_SIZES[variant]}
     />
   );
 

@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { formatNumber } from "../../../domain/format/numbers";
 import { type InventoryRow, MAX_QUANTITY } from "../../../domain/inventory/inventory";
 import { AppText } from "../../components/AppText";
-import { getRaisedStyle } from "../../components/controls/Tile";
+import { StepButton } from "../../components/controls/StepButton";
 import { describeError } from "../../components/feedback/describeError";
 import { useToast } from "../../components/feedback/ToastProvider";
-import { Icon } from "../../components/Icon";
 import { useServices } from "../../hooks/useServices";
 import { sizes, spacing, textStyles } from "../../theme/theme";
 
@@ -17,7 +16,7 @@ interface QuantityStepperProps {
   readonly isLarge?: boolean;
 }
 
-/** − and + for counting. Plain pressables report every tap at once; RaisedButton waits for its animation. */
+/** − and + for counting. */
 export function QuantityStepper({ row, rowName, isLarge = false }: QuantityStepperProps): ReactElement {
   const { inventoryEdits, device } = useServices();
   const showToast = useToast();
@@ -32,19 +31,14 @@ export function QuantityStepper({ row, rowName, isLarge = false }: QuantityStepp
 
   function renderButton(step: 1 | -1, isDisabled: boolean): ReactElement {
     return (
-      <Pressable
-        role="button"
-        aria-label={`${step > 0 ? "Add" : "Remove"} one ${rowName}`}
-        disabled={isDisabled}
+      <StepButton
+        label={`${step > 0 ? "Add" : "Remove"} one ${rowName}`}
+        direction={step}
+        isDisabled={isDisabled}
         onPress={() => stepQuantity(step)}
-        style={[styles.target, isDisabled && styles.disabled]}
-      >
-        {({ pressed }) => (
-          <View style={[getRaisedStyle("neutral", pressed), isLarge ? styles.largeFace : styles.face]}>
-            <Icon name={step > 0 ? "plus" : "minus"} size={isLarge ? "xl" : "md"} />
-          </View>
-        )}
-      </Pressable>
+        iconSize={isLarge ? "xl" : "md"}
+        faceStyle={isLarge ? styles.largeFace : styles.face}
+      />
     );
   }
 
@@ -67,13 +61,6 @@ export function QuantityStepper({ row, rowName, isLarge = false }: QuantityStepp
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: "row", alignItems: "center" },
-  target: {
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
-    alignItems: "center",
-    justifyContent: "center",
-  },
-  disabled: { opacity: 0.35 },
   face: { width: sizes.touchTarget - spacing.sm, height: sizes.touchTarget - spacing.xs },
   largeFace: { width: 1.5 * sizes.touchTarget, height: 1.5 * sizes.touchTarget },
   quantity: { minWidth: sizes.touchTarget - spacing.sm, textAlign: "center" },
