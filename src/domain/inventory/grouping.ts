@@ -1,3 +1,4 @@
+import { memoise } from "../memoise";
 import { normaliseText, removeAccents, splitSearchText } from "../search/words";
 import type { InventoryRow, StockLocation } from "./inventory";
 
@@ -6,7 +7,8 @@ export interface ListEntry {
   readonly key: string;
   readonly locationId: string;
   readonly sortKey: string;
-  readonly searchText: string;
+  readonly fullName: string;
+  readonly notes: string;
 }
 
 export interface LocationGroup {
@@ -23,9 +25,13 @@ export function getSortKey(text: string): string {
 
 export function createListEntry({ key, locationId, fixture, notes }: InventoryRow): ListEntry {
   const fullName = `${fixture.brandName} ${fixture.name}`;
-  const searchText = `${normaliseText(fullName)} ${normaliseText(notes)}`;
-  return { key, locationId, sortKey: `${getSortKey(fullName)} ${key}`, searchText };
+  return { key, locationId, sortKey: `${getSortKey(fullName)} ${key}`, fullName, notes };
 }
+
+/** Computed at the first search, so that opening a large inventory only sorts it. */
+const getSearchText = memoise(
+  ({ fullName, notes }: ListEntry) => `${normaliseText(fullName)} ${normaliseText(notes)}`,
+);
 
 /** Inserts `entry` into `sortedEntries` in place. */
 export function insertEntry(sortedEntries: ListEntry[], entry: ListEntry): void {
@@ -41,8 +47,8 @@ export function searchGroups(groups: readonly LocationGroup[], text: string): re
     .map(({ location, entries }) => {
       const locationText = normaliseText(location.name);
       const rowTerms = terms.filter((term) => !locationText.includes(term));
-      const isMatch = ({ searchText }: ListEntry): boolean =>
-        rowTerms.every((term) => searchText.includes(term));
+      const isMatch = (entry: ListEntry): boolean =>
+        rowTerms.every((term) => getSearchText(entry).includes(term));
       return { location, entries: entries.filter(isMatch) };
     })
     .filter(({ entries }) => entries.length > 0);

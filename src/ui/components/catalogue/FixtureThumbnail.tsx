@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { useState, type ReactElement } from "react";
+import { useDeferredValue, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { FixtureSummary } from "../../../domain/catalogue/fixture";
 import { useMediaSource } from "../../hooks/useMediaSource";
@@ -18,6 +18,8 @@ export function FixtureThumbnail(props: FixtureThumbnailProps): ReactElement {
   const { fixture, size = catalogueSizes.thumbnail, backgroundColour = colours.surface } = props;
   const { uri } = useMediaSource(fixture.thumbnailKey);
   const [failedUri, setFailedUri] = useState<string | null>(null);
+  // A list mounts its rows in one task. Their drawings follow in a render that input can interrupt.
+  const isMounted = useDeferredValue(true, false);
   return (
     <View
       aria-hidden
@@ -32,7 +34,7 @@ export function FixtureThumbnail(props: FixtureThumbnailProps): ReactElement {
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <FixtureIllustration bodyShape={fixture.bodyShape} size={size} />
+        isMounted && <FixtureIllustration bodyShape={fixture.bodyShape} size={size} />
       )}
     </View>
   );
