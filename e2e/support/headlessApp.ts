@@ -57,7 +57,7 @@ export async function sendInvite(owner: HeadlessApp, email: string) {
 export async function addMember(owner: HeadlessApp, member: HeadlessApp) {
   await sendInvite(owner, member.email);
   await member.companies.refresh();
-  await member.invites.accept(member.companies.state.getSnapshot().invitations[0].id);
+  await member.invites.accept(member.companies.state.getSnapshot().invitations[0]!.id);
   await member.inventory.pull();
 }
 

@@ -1,5 +1,5 @@
 /** Enough to hide the latency of small responses without crowding a slow connection. */
-const MAX_CONCURRENT_TASKS = 4;
+export const MAX_CONCURRENT_TASKS = 4;
 
 /**
  * Runs `task` for each of `items`, a few at a time, including items that are appended meanwhile. After a
