@@ -11,8 +11,9 @@ import {
   restartApp,
 } from "./support/app";
 import { downloadBrand } from "./support/catalogue";
+import { fillFields, getButton, pressButton } from "./support/controls";
 import { addFavourite } from "./support/fixtureDetail";
-import { addCustomRow, createPlan, fillFields, getButton, openPlan } from "./support/planner";
+import { addCustomRow, createPlan, openPlan } from "./support/planner";
 import { revokeSessions } from "./support/revokeSessions";
 import { completeSignIn, createEmailAddress, listMessages, signIn } from "./support/signIn";
 import { expect, test } from "./support/test";
@@ -57,7 +58,7 @@ test(
     await expect(page.getByRole("tab", { name: "Fixtures" })).toHaveAttribute("aria-selected", "true");
     await goOffline(page);
     await restartApp(page);
-    await getButton(page, "Settings").click();
+    await pressButton(page, "Settings");
     await expect(getVisibleText(page, email)).toBeVisible();
   },
 );
@@ -127,8 +128,8 @@ test("signing out removes the account's plans from the device", async ({ page, s
   await signIn(page, stack, createEmailAddress());
   await createEmptyPlan(page, "Tour");
   await waitUntilSynced(page);
-  await getButton(page, "Settings").click();
-  await getButton(page, /^Sign out/).click();
+  await pressButton(page, "Settings");
+  await pressButton(page, /^Sign out/);
   await confirmDialog(page, "Sign out");
   await expect(getVisibleText(page, "Not signed in")).toBeVisible();
 
@@ -144,14 +145,14 @@ test("a support request written offline is mailed after a restart and a reconnec
 }) => {
   const email = createEmailAddress();
   await launchApp(page);
-  await getButton(page, "Settings").click();
-  await getButton(page, /^Priority support/).click();
-  await getButton(page, "Sign in").click();
+  await pressButton(page, "Settings");
+  await pressButton(page, /^Priority support/);
+  await pressButton(page, "Sign in");
   await completeSignIn(page, stack, email);
 
   await goOffline(page);
   await fillFields(page, { Subject: "Missing manual", Message: "Please add the manual." });
-  await getButton(page, "Send").click();
+  await pressButton(page, "Send");
   await expect(getVisibleText(page, "1 change")).toBeVisible();
   await restartApp(page);
   await goOnline(page);
@@ -168,8 +169,8 @@ test("the data export holds the account and its plans", async ({ page, stack }) 
   await signIn(page, stack, email);
   await createEmptyPlan(page, "Tour");
   await waitUntilSynced(page);
-  await getButton(page, "Settings").click();
-  const { bytes } = await captureExport(page, () => getButton(page, /^Export my data/).click());
+  await pressButton(page, "Settings");
+  const { bytes } = await captureExport(page, () => pressButton(page, /^Export my data/));
   expect(JSON.parse(bytes.toString()).account).toMatchObject({ user: { email }, plans: [{ name: "Tour" }] });
 });
 
@@ -178,10 +179,10 @@ test("a deleted account's address starts again with nothing", async ({ page, sta
   await signIn(page, stack, email);
   await createEmptyPlan(page, "Tour");
   await waitUntilSynced(page);
-  await getButton(page, "Settings").click();
-  await getButton(page, "Delete account").click();
+  await pressButton(page, "Settings");
+  await pressButton(page, "Delete account");
   await confirmDialog(page, "Delete account");
-  await getButton(page, "Sign in").click();
+  await pressButton(page, "Sign in");
   await completeSignIn(page, stack, email);
 
   await waitUntilSynced(page);

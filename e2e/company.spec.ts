@@ -1,6 +1,7 @@
 import { getVisibleText, goOffline, goOnline, launchApp, openTab, restartApp } from "./support/app";
 import { downloadBrand, getFixtureRow, openFixture, pickFixture } from "./support/catalogue";
-import { expectQuantity, openCompanyTab, openInventory, pressButton, submitPrompt } from "./support/company";
+import { expectQuantity, openCompanyTab, openInventory } from "./support/company";
+import { pressButton, submitPrompt } from "./support/controls";
 import { createCompany, createCrew, sendInvite, signInHeadless } from "./support/headlessApp";
 import { createEmailAddress, listMessages } from "./support/signIn";
 import { expect, test } from "./support/test";

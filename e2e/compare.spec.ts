@@ -8,7 +8,7 @@ import {
   getColumnButton,
   openCompare,
 } from "./support/compare";
-import { getButton } from "./support/planner";
+import { getButton, pressButton } from "./support/controls";
 import { expect, test } from "./support/test";
 
 function getRows(page: Page, name: RegExp) {
@@ -16,7 +16,7 @@ function getRows(page: Page, name: RegExp) {
 }
 
 async function exportComparison(page: Page, format: "PDF" | "CSV") {
-  await getButton(page, "Export").click();
+  await pressButton(page, "Export");
   return captureExport(page, () => getButton(page, new RegExp(`^${format},`)).click());
 }
 
@@ -86,7 +86,7 @@ test("choosing another mode changes the swap verdict", async ({ page }) => {
   await compareFixtures(page, ["MAC Aura", "MAC Axiom Hybrid"]);
   await page.getByRole("radio", { name: "Channels" }).click();
   await expect(page.getByText("No, it needs repatching")).toBeVisible();
-  await getButton(page, /^MAC Aura mode/).click();
+  await pressButton(page, /^MAC Aura mode/);
   await page.getByRole("radio", { name: /^Extended/ }).click();
   await expect(page.getByText("No, but the address can stay")).toBeVisible();
 });

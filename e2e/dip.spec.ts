@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import { launchApp, openTab, restartApp } from "./support/app";
-import { fillFields, getButton } from "./support/planner";
+import { fillFields, getButton, pressButton } from "./support/controls";
 import { expect, test } from "./support/test";
 
 function getOnSwitches(page: Page) {
@@ -36,15 +36,15 @@ test("turning every switch off shows that the address is invalid", async ({ page
 });
 
 test("every one of several quick taps on + steps by the footprint", async ({ page }) => {
-  await getButton(page, /^Step by/).click();
+  await pressButton(page, /^Step by/);
   await fillFields(page, { Footprint: "16" });
-  await getButton(page, "Save").click();
+  await pressButton(page, "Save");
   await getButton(page, "Increase DMX address").click({ clickCount: 5, delay: 40 });
   await expect(getAddressField(page)).toHaveValue("81");
 });
 
 test("the switch layout is remembered and stays visible", async ({ page }) => {
-  await getButton(page, /^Switch layout/).click();
+  await pressButton(page, /^Switch layout/);
   await page.getByRole("switch", { name: /^Counts from zero/ }).click();
   await expect(page.getByRole("switch", { name: /^Counts from zero/ })).toBeChecked();
   await restartApp(page);

@@ -7,9 +7,9 @@ import {
   moveUnits,
   openCompanyTab,
   openInventory,
-  pressButton,
   setQuantity,
 } from "./support/company";
+import { pressButton } from "./support/controls";
 import { createCrew, pullRow, uploadQuantity } from "./support/headlessApp";
 import { expect, test } from "./support/test";
 

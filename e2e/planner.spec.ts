@@ -1,13 +1,12 @@
 import { buildPlan, buildRow } from "../test/support/planBuilders";
 import { captureExport, getVisibleText, goOffline, launchApp, restartApp } from "./support/app";
 import { downloadBrand, openDownloads, openFixture } from "./support/catalogue";
+import { fillFields, getButton, pressButton } from "./support/controls";
 import {
   addCatalogueRow,
   addCustomRow,
   createPlan,
-  fillFields,
   fillStorage,
-  getButton,
   openPlan,
   storePlans,
 } from "./support/planner";
@@ -23,11 +22,11 @@ test("acceptance 4: 40 units of 16 channels fill universe 1, and unit 33 starts 
   await createPlan(page, "Main stage");
   await addCatalogueRow(page, "Sharpy", "Standard", { Quantity: "40", Universe: "3", "Start address": "7" });
 
-  await getButton(page, "Auto-address").click();
-  await getButton(page, "Apply").click();
+  await pressButton(page, "Auto-address");
+  await pressButton(page, "Apply");
 
   await expect(getButton(page, "40 × Sharpy, Standard · 16 ch, 1/001–1/512, 2/001–2/128")).toBeVisible();
-  await getButton(page, /^Units and DIP switches/).click();
+  await pressButton(page, /^Units and DIP switches/);
   await getButton(page, "Unit 1 · Sharpy, 1/001").hover();
   await page.mouse.wheel(0, 1800);
   await expect(getButton(page, "Unit 32 · Sharpy, 1/497")).toBeVisible();
@@ -51,12 +50,12 @@ test(
     await openFixture(page, "Sharpy");
     await page.getByRole("radio", { name: /^Vector/ }).click();
 
-    await getButton(page, "Add to plan").click();
-    await getButton(page, "New plan").click();
+    await pressButton(page, "Add to plan");
+    await pressButton(page, "New plan");
     await fillFields(page, { "Plan name": "Tour" });
-    await getButton(page, "Create").click();
+    await pressButton(page, "Create");
     await fillFields(page, { Quantity: "2" });
-    await getButton(page, "Add to plan").click();
+    await pressButton(page, "Add to plan");
 
     await expect(getButton(page, "2 × Sharpy, Vector · 20 ch, 1/001–1/040")).toBeVisible();
   },
@@ -69,15 +68,15 @@ test("a plan opens and exports offline after its brand is removed and the app re
   await expect(getButton(page, /^2 × Sharpy/)).toBeVisible();
   await restartApp(page);
   await openDownloads(page);
-  await getButton(page, "Remove all downloads").click();
-  await getButton(page, "Remove downloads").click();
+  await pressButton(page, "Remove all downloads");
+  await pressButton(page, "Remove downloads");
   await expect(getButton(page, "Remove all downloads")).toBeDisabled();
   await goOffline(page);
   await restartApp(page);
 
   await openPlan(page, "Main stage");
-  await getButton(page, "Export").click();
-  const { bytes } = await captureExport(page, () => getButton(page, /^Spreadsheet/).click());
+  await pressButton(page, "Export");
+  const { bytes } = await captureExport(page, () => pressButton(page, /^Spreadsheet/));
 
   expect(bytes.toString()).toContain("2,,,Clay Paky,Sharpy,Standard,16,1,17,32,17,");
 });
@@ -86,10 +85,10 @@ test("a plan of 300 units with overlaps warns, then exports its patch sheet as a
   await storePlans(page, [buildPlan({ rows: [buildRow({ quantity: 299 }), buildRow()] })]);
   await openPlan(page, "Test plan");
 
-  await getButton(page, "Export").click();
-  await getButton(page, /^Patch sheet/).click();
+  await pressButton(page, "Export");
+  await pressButton(page, /^Patch sheet/);
   await expect(page.getByRole("dialog", { name: "2 rows overlap" })).toBeVisible();
-  const { fileName, bytes } = await captureExport(page, () => getButton(page, "Export anyway").click());
+  const { fileName, bytes } = await captureExport(page, () => pressButton(page, "Export anyway"));
 
   expect(fileName).toBe("Test plan patch.pdf");
   expect(bytes.subarray(0, 5).toString()).toBe("%PDF-");
@@ -98,10 +97,10 @@ test("a plan of 300 units with overlaps warns, then exports its patch sheet as a
 test("a quantity of 1,000 is refused beside its field, and the plan is unchanged", async ({ page }) => {
   await storePlans(page, [buildPlan({ rows: [buildRow({ quantity: 4 })] })]);
   await openPlan(page, "Test plan");
-  await getButton(page, /^4 × Test fixture/).click();
+  await pressButton(page, /^4 × Test fixture/);
 
   await fillFields(page, { Quantity: "1000" });
-  await getButton(page, "Save").click();
+  await pressButton(page, "Save");
 
   await expect(getVisibleText(page, "Enter a whole number from 1 to 999.")).toBeVisible();
   await restartApp(page);
@@ -112,11 +111,11 @@ test("a quantity of 1,000 is refused beside its field, and the plan is unchanged
 test("a failed save says so and keeps what was typed", async ({ page }) => {
   await storePlans(page, [buildPlan({ rows: [buildRow()] })]);
   await openPlan(page, "Test plan");
-  await getButton(page, /^1 × Test fixture/).click();
+  await pressButton(page, /^1 × Test fixture/);
   await fillStorage(page);
 
   await fillFields(page, { Quantity: "12" });
-  await getButton(page, "Save").click();
+  await pressButton(page, "Save");
 
   await expect(page.getByRole("alert")).toContainText("Couldn't save on this device");
   await expect(page.getByRole("textbox", { name: "Quantity" })).toHaveValue("12");
@@ -127,7 +126,7 @@ test("the address error notice of a 1,000-row plan scrolls to the first faulty r
   await storePlans(page, [buildPlan({ rows })]);
   await openPlan(page, "Test plan");
 
-  await getButton(page, "Show the first address error").click();
+  await pressButton(page, "Show the first address error");
 
   await expect(getButton(page, /999\/001.*Overlaps/).first()).toBeInViewport();
 });
@@ -136,7 +135,7 @@ test("Address on the floor opens Live on the plan", async ({ page }) => {
   await storePlans(page, [buildPlan({ rows: [buildRow({ universe: 4, startAddress: 37 })] })]);
   await openPlan(page, "Test plan");
 
-  await getButton(page, "Address on the floor").click();
+  await pressButton(page, "Address on the floor");
 
   await expect(page.getByRole("tab", { name: "Live" })).toHaveAttribute("aria-selected", "true");
   await expect(getVisibleText(page, "4/037").first()).toBeVisible();

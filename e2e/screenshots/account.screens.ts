@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { goBack, goOffline, goOnline, launchApp } from "../support/app";
 import { captureScreen } from "../support/captureScreen";
-import { getButton } from "../support/planner";
+import { pressButton } from "../support/controls";
 import { revokeSessions } from "../support/revokeSessions";
 import { createEmailAddress, signIn, submitEmail } from "../support/signIn";
 import { expect, test } from "../support/test";
@@ -21,7 +21,7 @@ test("sign-in", async ({ page, stack }) => {
 
   await goOffline(page);
   await page.getByRole("textbox", { name: "E-mail address" }).fill("owner@example");
-  await getButton(page, "Sign in").click();
+  await pressButton(page, "Sign in");
   await captureWithText(page, "sign-in-offline-invalid", "Enter an e-mail address like");
   await goOnline(page);
 
@@ -41,29 +41,29 @@ test("refused token", async ({ page, stack }) => {
 
 test("settings without an account", async ({ page }) => {
   await launchApp(page);
-  await getButton(page, "Settings").click();
+  await pressButton(page, "Settings");
   await captureWithText(page, "settings-signed-out", "Not signed in");
-  await getButton(page, /^Data credits/).click();
+  await pressButton(page, /^Data credits/);
   await captureWithText(page, "settings-data-credits", "MIT licence");
   await goBack(page);
-  await getButton(page, /^Priority support/).click();
+  await pressButton(page, /^Priority support/);
   await captureWithText(page, "support-signed-out", "Sign in to contact support");
 });
 
 test("settings with an account", async ({ page, stack }) => {
   await signIn(page, stack, createEmailAddress("production.electrician"));
-  await getButton(page, "Settings").click();
+  await pressButton(page, "Settings");
   await waitForToastToClose(page);
-  await getButton(page, "Edit display name").click();
+  await pressButton(page, "Edit display name");
   await page.getByRole("textbox", { name: "Your name" }).fill("Production Electrician");
   await captureScreen(page, "settings-display-name");
-  await getButton(page, "Save").click();
+  await pressButton(page, "Save");
   await expect(page.getByRole("textbox", { name: "Your name" })).toBeHidden();
   await captureScreen(page, "settings-signed-in");
   await page.route("**/api/account", (route) => route.abort());
-  await getButton(page, "Sync now").click();
+  await pressButton(page, "Sync now");
   await captureWithText(page, "settings-sync-failed", "The last sync didn't finish");
-  await getButton(page, "Delete account").click();
+  await pressButton(page, "Delete account");
   await captureWithText(page, "settings-delete-account", "Delete your account?");
 });
 
@@ -75,19 +75,19 @@ test("account deletion by a sole owner", async ({ page, stack }) => {
     headers: { Authorization: `Bearer ${token}` },
     data: { name: "Example Lighting Hire" },
   });
-  await getButton(page, "Settings").click();
+  await pressButton(page, "Settings");
   await waitForToastToClose(page);
-  await getButton(page, "Delete account").click();
+  await pressButton(page, "Delete account");
   await page.getByRole("dialog").getByRole("button", { name: "Delete account" }).click();
   await captureWithText(page, "settings-sole-owner", "Hand over your company first");
 });
 
 test("support without a connection", async ({ page, stack }) => {
   await signIn(page, stack, createEmailAddress("member"));
-  await getButton(page, "Settings").click();
-  await getButton(page, /^Priority support/).click();
+  await pressButton(page, "Settings");
+  await pressButton(page, /^Priority support/);
   await waitForToastToClose(page);
-  await getButton(page, "Send").click();
+  await pressButton(page, "Send");
   await captureWithText(page, "support-invalid", "Enter a subject.");
 
   await goOffline(page);
@@ -95,12 +95,12 @@ test("support without a connection", async ({ page, stack }) => {
   await page
     .getByRole("textbox", { name: "Message" })
     .fill("Please add the user manual for the Martin MAC Aura.");
-  await getButton(page, "Send").click();
+  await pressButton(page, "Send");
   await captureWithText(page, "settings-pending", "1 change");
   await expect(page.getByText(/^Saved\./)).toBeHidden();
-  await getButton(page, /^Priority support/).click();
+  await pressButton(page, /^Priority support/);
   await captureWithText(page, "support-queued", "You're offline. Your request");
   await goBack(page);
-  await getButton(page, /^Sign out/).click();
+  await pressButton(page, /^Sign out/);
   await captureWithText(page, "settings-sign-out-unsent", "1 change not sent yet");
 });

@@ -11,7 +11,7 @@ import {
   pickFixture,
   searchFixtures,
 } from "../support/catalogue";
-import { getButton } from "../support/planner";
+import { getButton, pressButton } from "../support/controls";
 import { expect, test } from "../support/test";
 
 async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
@@ -60,12 +60,12 @@ test("searching the whole catalogue", async ({ page }) => {
   for (const filter of ["type", "power", "footprint"]) {
     await getButton(page, `Filter by ${filter}`).click();
     await captureScreen(page, `filter-${filter}`);
-    await getButton(page, "Close").click();
+    await pressButton(page, "Close");
   }
-  await getButton(page, "Filter by brand").click();
+  await pressButton(page, "Filter by brand");
   await captureWhenVisible(page, "Abstract", "filter-brand");
   await page.getByRole("searchbox", { name: "Search this list" }).fill("martin");
-  await getButton(page, /^Martin,/).click();
+  await pressButton(page, /^Martin,/);
   await expect(getFixtureRow(page, "MAC Aura")).toBeVisible();
   await captureScreen(page, "home-search");
 
@@ -81,19 +81,19 @@ test("downloading brands", async ({ page }) => {
   await downloadBrand(page, "ADJ");
   await page.route("**/catalogue/brands/*", () => undefined);
   await openTab(page, "Brands");
-  await getButton(page, "Download ADB").click();
+  await pressButton(page, "Download ADB");
   await captureWhenVisible(page, "Downloading…", "brands-downloading");
   await page.getByRole("searchbox", { name: "Find a brand" }).fill("zzzz");
   await captureWhenVisible(page, "No brands match", "brands-no-matches");
 
   await openDownloads(page);
   await captureWhenVisible(page, "1 of ", "downloads-running");
-  await getButton(page, "Cancel download").click();
+  await pressButton(page, "Cancel download");
   await goOffline(page);
   await page.unroute("**/catalogue/brands/*");
   await getBrandSwitch(page, "Abstract").click();
   await captureWhenVisible(page, "Finished brands are kept", "downloads-failed");
-  await getButton(page, "Remove all downloads").click();
+  await pressButton(page, "Remove all downloads");
   await captureScreen(page, "downloads-remove");
 });
 

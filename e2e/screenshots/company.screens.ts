@@ -4,15 +4,8 @@ import { buildPlan, buildRow } from "../../test/support/planBuilders";
 import { getVisibleText, goBack, goOffline, goOnline, isWide, launchApp, openTab } from "../support/app";
 import { captureScreen } from "../support/captureScreen";
 import { downloadBrand, getFixtureRow, pickFixture } from "../support/catalogue";
-import {
-  expectQuantity,
-  getInventoryRow,
-  moveUnits,
-  openCompanyTab,
-  pressButton,
-  setQuantity,
-  submitPrompt,
-} from "../support/company";
+import { expectQuantity, getInventoryRow, moveUnits, openCompanyTab, setQuantity } from "../support/company";
+import { pressButton, submitPrompt } from "../support/controls";
 import {
   createCompany,
   createCrew,

@@ -5,7 +5,7 @@ import { captureExport, goOffline, launchApp, restartApp } from "../support/app"
 import { captureScreen } from "../support/captureScreen";
 import { downloadBrand } from "../support/catalogue";
 import { addComparedFixture, compareFixtures, getColumnButton, openCompare } from "../support/compare";
-import { getButton } from "../support/planner";
+import { pressButton } from "../support/controls";
 import { test } from "../support/test";
 
 test.beforeEach(async ({ page }) => {
@@ -16,7 +16,7 @@ test.beforeEach(async ({ page }) => {
 test("Compare with too few fixtures", async ({ page }) => {
   await compareFixtures(page, ["MAC Aura"]);
   await captureScreen(page, "compare-one-fixture");
-  await getButton(page, "Remove MAC Aura").click();
+  await pressButton(page, "Remove MAC Aura");
   await page.getByText("Nothing to compare yet").waitFor();
   await captureScreen(page, "compare-empty");
 });
@@ -32,9 +32,9 @@ test("Compare with two to four fixtures", async ({ page }) => {
     await getColumnButton(page, name).waitFor();
   }
   await captureScreen(page, "compare-four");
-  await getButton(page, "Export").click();
+  await pressButton(page, "Export");
   await captureScreen(page, "compare-export");
-  const pdf = await captureExport(page, () => getButton(page, /^PDF,/).click());
+  const pdf = await captureExport(page, () => pressButton(page, /^PDF,/));
   await copyFile(pdf.path, path.join(BUILD_DIRECTORY, "screenshots", "comparison.pdf"));
 
   await page.getByRole("radio", { name: "Channels" }).click();
@@ -50,7 +50,7 @@ test("Compare with two to four fixtures", async ({ page }) => {
 
   await getColumnButton(page, "Sharpy").click();
   await captureScreen(page, "compare-column-menu");
-  await getButton(page, "Close").click();
+  await pressButton(page, "Close");
   await addComparedFixture(page, "MAC 700 Wash");
   await page.getByRole("dialog", { name: "Replace which fixture?" }).waitFor();
   await captureScreen(page, "compare-fifth-fixture");

@@ -1,7 +1,6 @@
 import { launchApp, openTab } from "../support/app";
 import { captureScreen } from "../support/captureScreen";
-import { submitPrompt } from "../support/company";
-import { fillFields, getButton } from "../support/planner";
+import { fillFields, pressButton, submitPrompt } from "../support/controls";
 import { test } from "../support/test";
 
 test("DIP Switch", async ({ page }) => {
@@ -17,12 +16,12 @@ test("DIP Switch", async ({ page }) => {
   await captureScreen(page, "dip-ten-switches");
 
   await fillFields(page, { "DMX address": "44" });
-  await getButton(page, /^Switch layout/).click();
+  await pressButton(page, /^Switch layout/);
   for (const name of [/^Switch 10 is/, /^Numbered right/, /^ON is down/]) {
     await page.getByRole("switch", { name }).click();
   }
   await captureScreen(page, "dip-layout-dialog");
-  await getButton(page, "Done").click();
+  await pressButton(page, "Done");
   await page.getByRole("dialog").waitFor({ state: "hidden" });
   await captureScreen(page, "dip-other-layout");
 });
@@ -30,7 +29,7 @@ test("DIP Switch", async ({ page }) => {
 test("DIP Switch at an address where the unit does not fit", async ({ page }) => {
   await launchApp(page);
   await openTab(page, "DIP");
-  await getButton(page, /^Step by/).click();
+  await pressButton(page, /^Step by/);
   await submitPrompt(page, "20", "Save");
   await fillFields(page, { "DMX address": "501" });
   await captureScreen(page, "dip-past-universe");

@@ -1,7 +1,8 @@
 import { buildPlan, buildRow } from "../../test/support/planBuilders";
 import { getVisibleText, isWide, launchApp, openTab } from "../support/app";
 import { captureScreen } from "../support/captureScreen";
-import { fillFields, getButton, storePlans } from "../support/planner";
+import { fillFields, getButton, pressButton } from "../support/controls";
+import { storePlans } from "../support/planner";
 import { test } from "../support/test";
 
 const SHARPY = { fixtureName: "Sharpy", brandName: "Clay Paky", modeName: "Standard", footprint: 16 };
@@ -28,7 +29,7 @@ test("Live calculator", async ({ page }) => {
   await captureScreen(page, "live-error");
   await fillFields(page, { "Start address": "461", Count: "2" });
   await captureScreen(page, "live-end-of-universe");
-  await getButton(page, /^Unit 2,/).click();
+  await pressButton(page, /^Unit 2,/);
   await captureScreen(page, "live-unit-switches");
 });
 
@@ -41,27 +42,27 @@ test("Live with saved plans", async ({ page }) => {
 
   await storePlans(page, PLANS);
   await openTab(page, "Live");
-  await getButton(page, /^Spring tour/).click();
+  await pressButton(page, /^Spring tour/);
   await captureScreen(page, "live-empty-plan");
-  await getButton(page, "Close plan").click();
-  await getButton(page, /^Foyer/).click();
-  await getButton(page, "Mark as set").click();
+  await pressButton(page, "Close plan");
+  await pressButton(page, /^Foyer/);
+  await pressButton(page, "Mark as set");
   await page.getByText("Every unit is set.").waitFor();
   await captureScreen(page, "live-plan-complete");
-  await getButton(page, "Close plan").click();
+  await pressButton(page, "Close plan");
 
-  await getButton(page, /^Main stage/).click();
+  await pressButton(page, /^Main stage/);
   for (const tickedCount of [1, 2, 3]) {
-    await getButton(page, "Mark as set").click();
+    await pressButton(page, "Mark as set");
     await getVisibleText(page, `${tickedCount} of 25 set`).waitFor();
   }
   await captureScreen(page, "live-plan-unit");
-  if (!isWide(page)) await getButton(page, "All units").click();
+  if (!isWide(page)) await pressButton(page, "All units");
   await captureScreen(page, "live-plan-all-units");
   await getButton(page, /#105/).hover();
   await page.mouse.wheel(0, 5000);
   await getButton(page, new RegExp(`^${LONG_NAME}`)).click();
   await captureScreen(page, "live-plan-overlap");
-  await getButton(page, "Close plan").click();
+  await pressButton(page, "Close plan");
   await captureScreen(page, "live-plans");
 });

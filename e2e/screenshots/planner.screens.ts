@@ -5,7 +5,8 @@ import { buildPlan, buildRow } from "../../test/support/planBuilders";
 import { goBack, launchApp, openTab } from "../support/app";
 import { captureScreen } from "../support/captureScreen";
 import { downloadBrand, openFixture } from "../support/catalogue";
-import { createPlan, fillFields, fillStorage, getButton, openPlan, storePlans } from "../support/planner";
+import { fillFields, getButton, pressButton } from "../support/controls";
+import { createPlan, fillStorage, openPlan, storePlans } from "../support/planner";
 import { test } from "../support/test";
 
 const SHARPY = {
@@ -91,11 +92,11 @@ test("a first plan", async ({ page }) => {
   await createPlan(page, "Studio");
   await getButton(page, "Add fixtures").waitFor();
   await captureScreen(page, "planner-plan-empty");
-  await getButton(page, "Add fixtures").click();
+  await pressButton(page, "Add fixtures");
   await captureScreen(page, "planner-add-fixtures");
-  await getButton(page, /^Custom fixture/).click();
+  await pressButton(page, /^Custom fixture/);
   await fillFields(page, { Name: "Hazer", Footprint: "513" });
-  await getButton(page, "Continue").click();
+  await pressButton(page, "Continue");
   await page.getByRole("alert").waitFor();
   await captureScreen(page, "planner-custom-fixture");
 });
@@ -108,20 +109,20 @@ test("a plan with overlaps", async ({ page }) => {
   await captureScreen(page, "planner-overlap");
   await captureAndGoBack(page, /^Universe maps/, "planner-universes");
   await captureAndGoBack(page, /^Units and DIP/, "planner-units");
-  await getButton(page, "Auto-address").click();
+  await pressButton(page, "Auto-address");
   await getButton(page, "Apply").waitFor();
   await captureScreen(page, "planner-auto-address");
-  await getButton(page, "Close").click();
-  await getButton(page, "Export").click();
+  await pressButton(page, "Close");
+  await pressButton(page, "Export");
   await captureScreen(page, "planner-export");
-  await getButton(page, /^Patch sheet/).click();
+  await pressButton(page, /^Patch sheet/);
   await captureScreen(page, "planner-export-warning");
 });
 
 test("the row editor", async ({ page }) => {
   await storePlans(page, [MAIN_STAGE]);
   await openPlan(page, "Main stage");
-  await getButton(page, /^7 × MAC Aura/).click();
+  await pressButton(page, /^7 × MAC Aura/);
   await captureScreen(page, "planner-row");
   await fillFields(page, { "Start address": "505" });
   await captureScreen(page, "planner-row-past-512");
@@ -129,7 +130,7 @@ test("the row editor", async ({ page }) => {
   await captureScreen(page, "planner-row-invalid");
   await fillFields(page, { Quantity: "6", "Start address": "129" });
   await fillStorage(page);
-  await getButton(page, "Save").click();
+  await pressButton(page, "Save");
   await page.getByRole("alert").waitFor();
   await captureScreen(page, "planner-row-save-failed");
 });
@@ -143,7 +144,7 @@ test("a long plan", async ({ page }) => {
   await getButton(page, /^Power by circuit/).hover();
   await page.mouse.wheel(0, 620);
   await captureScreen(page, "planner-long-rows");
-  await getButton(page, "Plan options").click();
+  await pressButton(page, "Plan options");
   await captureScreen(page, "planner-menu");
   await captureAndGoBack(page, /^Reorder rows/, "planner-reorder");
 });
@@ -160,15 +161,15 @@ test("catalogue changes and adding from a fixture", async ({ page, stack }) => {
   await downloadBrand(page, "Clay Paky");
   await storePlans(page, [buildPlan({ name: "Last season", rows }), MAIN_STAGE]);
   await openFixture(page, "Sharpy");
-  await getButton(page, "Add to plan").click();
+  await pressButton(page, "Add to plan");
   await getButton(page, /^Last season/).waitFor();
   await captureScreen(page, "planner-add-to-plan");
-  await getButton(page, /^Last season/).click();
+  await pressButton(page, /^Last season/);
   await getButton(page, /^Mode/).waitFor();
   await captureScreen(page, "planner-new-row");
-  await getButton(page, "Add to plan").click();
+  await pressButton(page, "Add to plan");
   await getButton(page, /^4 × Sharpy.*now lists/).waitFor();
   await captureScreen(page, "planner-catalogue-changes");
-  await getButton(page, /^4 × Sharpy/).click();
+  await pressButton(page, /^4 × Sharpy/);
   await captureScreen(page, "planner-row-catalogue-change");
 });

@@ -1,12 +1,8 @@
 import { expect, type Page } from "@playwright/test";
 import type { TemporaryStack } from "../../dev/stack/temporaryStack";
 import { isWide, openTab } from "./app";
+import { pressButton } from "./controls";
 import { signIn } from "./signIn";
-
-/** Presses the button in the topmost dialog if one is open, since the screen below is then hidden. */
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 export async function openCompanyTab(page: Page, stack: TemporaryStack, email: string) {
   await signIn(page, stack, email);
@@ -57,12 +53,4 @@ export function moveUnits(page: Page, rowName: string, locationName: string, qua
     await page.getByRole("textbox", { name: "Quantity to move" }).fill(String(quantity));
     await page.getByRole("dialog").getByRole("button", { name: "Move", exact: true }).click();
   });
-}
-
-/** Answers the open dialog that has one field. */
-export async function submitPrompt(page: Page, text: string, confirmLabel: string) {
-  const field = page.getByRole("dialog").getByRole("textbox");
-  await field.fill(text);
-  await pressButton(page, confirmLabel);
-  await expect(field).toBeHidden();
 }

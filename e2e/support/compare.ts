@@ -1,11 +1,11 @@
 import { expect, type Page } from "@playwright/test";
 import { openFixture, pickFixture } from "./catalogue";
+import { getButton, pressButton } from "./controls";
 import { closeFixture } from "./fixtureDetail";
-import { getButton } from "./planner";
 
 /** Adds a fixture with the picker of the open Compare screen. */
 export async function addComparedFixture(page: Page, name: string) {
-  await getButton(page, "Add a fixture").click();
+  await pressButton(page, "Add a fixture");
   await pickFixture(page, name);
 }
 
@@ -17,13 +17,13 @@ export function getColumnButton(page: Page, name: string) {
 export async function addFromDetail(page: Page, name: string) {
   await openFixture(page, name);
   await expect(page.getByRole("heading", { name })).toBeVisible();
-  await getButton(page, "Compare").click();
+  await pressButton(page, "Compare");
   await expect(page.getByText(`${name} added`)).toBeVisible();
   await closeFixture(page);
 }
 
 export async function openCompare(page: Page) {
-  await getButton(page, /^(Compare \d fixtures|Add another to compare):/).click();
+  await pressButton(page, /^(Compare \d fixtures|Add another to compare):/);
 }
 
 /** Starts on the tabs with an empty set, and ends on Compare. */

@@ -2,24 +2,14 @@ import type { Page } from "@playwright/test";
 import type { Plan } from "../../src/domain/dmx/plan";
 import { openTab, restartApp } from "./app";
 import { pickFixture } from "./catalogue";
+import { fillFields, getButton, pressButton } from "./controls";
 import { writeStoredValue } from "./storage";
-
-/** A string matches the whole accessible name. */
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true });
-}
-
-export async function fillFields(page: Page, textsByLabel: Record<string, string>) {
-  for (const [name, text] of Object.entries(textsByLabel)) {
-    await page.getByRole("textbox", { name, exact: true }).fill(text);
-  }
-}
 
 export async function createPlan(page: Page, name: string) {
   await openTab(page, "Planner");
-  await getButton(page, "New plan").click();
+  await pressButton(page, "New plan");
   await fillFields(page, { "Plan name": name });
-  await getButton(page, "Create").click();
+  await pressButton(page, "Create");
 }
 
 export async function openPlan(page: Page, name: string) {
@@ -33,11 +23,11 @@ export async function addCatalogueRow(
   modeName: string,
   fields: Record<string, string>,
 ) {
-  await getButton(page, "Add fixtures").click();
-  await getButton(page, /^From the catalogue/).click();
+  await pressButton(page, "Add fixtures");
+  await pressButton(page, /^From the catalogue/);
   await pickFixture(page, fixtureName, modeName);
   await fillFields(page, fields);
-  await getButton(page, "Add to plan").click();
+  await pressButton(page, "Add to plan");
 }
 
 export async function addCustomRow(
@@ -45,12 +35,12 @@ export async function addCustomRow(
   fixtureFields: Record<string, string>,
   rowFields: Record<string, string>,
 ) {
-  await getButton(page, "Add fixtures").click();
-  await getButton(page, /^Custom fixture/).click();
+  await pressButton(page, "Add fixtures");
+  await pressButton(page, /^Custom fixture/);
   await fillFields(page, fixtureFields);
-  await getButton(page, "Continue").click();
+  await pressButton(page, "Continue");
   await fillFields(page, rowFields);
-  await getButton(page, "Add to plan").click();
+  await pressButton(page, "Add to plan");
 }
 
 /** Writes `plans` to storage and restarts the app, so that it reads them. */

@@ -10,7 +10,7 @@ export const VALID_CODE = "123456";
 const PAGE_SIZE = 2;
 
 /** One user's data, under the server's rules for revisions, replays and conflicts. */
-export class FakeAccount {
+class FakeAccount {
   readonly user: Schemas["User"];
   readonly plansById = new Map<string, Schemas["PlanRecord"]>();
   readonly favouritesById = new Map<string, Schemas["FavouriteRecord"]>();
