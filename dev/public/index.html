@@ -23,6 +23,9 @@
       textarea {
         outline: none;
       }
+      ::selection {
+        background: #6c848c80;
+      }
       * {
         scrollbar-width: none;
       }
