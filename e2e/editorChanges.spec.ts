@@ -51,7 +51,10 @@ test("an editor's IP rating reaches the device and reads offline", async ({ page
   await expect(getVisibleText(page, "IP20")).toBeVisible();
 });
 
-test("an editor's removal leaves search and stays in Favourites as no longer listed", async ({ page, stack }) => {
+test("an editor's removal leaves search and stays in Favourites as no longer listed", async ({
+  page,
+  stack,
+}) => {
   await addFavourite(page, "Sharpy");
   await stack.runBackOffice(["unpublish", SHARPY]);
   await syncAndRestartOffline(page);

@@ -26,6 +26,11 @@ test("a start address shows each channel's DMX address", async ({ page }) => {
 
 test("the fixture sheet exports as a PDF named after the selected mode", async ({ page }) => {
   await page.getByRole("radio", { name: "Vector · 20" }).click();
-  const file = await captureExport(page, () => page.getByRole("button", { name: "Export PDF sheet" }).click());
-  expect([file.fileName, file.bytes.subarray(0, 5).toString()]).toEqual(["Clay Paky Sharpy Vector.pdf", "%PDF-"]);
+  const file = await captureExport(page, () =>
+    page.getByRole("button", { name: "Export PDF sheet" }).click(),
+  );
+  expect([file.fileName, file.bytes.subarray(0, 5).toString()]).toEqual([
+    "Clay Paky Sharpy Vector.pdf",
+    "%PDF-",
+  ]);
 });
