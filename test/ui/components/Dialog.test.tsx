@@ -11,3 +11,15 @@ test("Android's back button closes the open dialog", async () => {
 
   expect(screen.queryByText("Counts from zero")).toBeNull();
 });
+
+test("opening a dialog hides the toast", async () => {
+  const { device } = await renderApp({ tab: "DIP" });
+  await act(async () => device.setConnected(false));
+  await pressButton("Offline. Sync now");
+  await screen.findByText(/^You're offline/);
+
+  await pressButton(/^Switch layout/);
+
+  await screen.findByText("Counts from zero");
+  expect(screen.queryByText(/^You're offline/)).toBeNull();
+});

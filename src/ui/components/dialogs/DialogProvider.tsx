@@ -1,6 +1,7 @@
 import { createContext, useCallback, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { DoubleTapGuard } from "../controls/DoubleTapGuard";
+import { useToast } from "../feedback/ToastProvider";
 
 /** Renders a Dialog that calls `close` with its result, or with null when dismissed. */
 export type RenderDialog<T> = (close: (result: T | null) => void) => ReactNode;
@@ -20,18 +21,24 @@ interface OpenDialog {
 export function DialogProvider({ children }: { readonly children: ReactNode }): ReactElement {
   const [dialogs, setDialogs] = useState<readonly OpenDialog[]>([]);
   const nextId = useRef(0);
+  const showToast = useToast();
 
-  const showDialog = useCallback<ShowDialog>((render) => {
-    const id = nextId.current++;
-    Keyboard.dismiss();
-    return new Promise((resolve) => {
-      const content = render((result) => {
-        setDialogs((current) => current.filter((dialog) => dialog.id !== id));
-        resolve(result);
+  const showDialog = useCallback<ShowDialog>(
+    (render) => {
+      const id = nextId.current++;
+      Keyboard.dismiss();
+      // A toast is drawn above dialogs and would cover the text of a bottom sheet.
+      showToast(null);
+      return new Promise((resolve) => {
+        const content = render((result) => {
+          setDialogs((current) => current.filter((dialog) => dialog.id !== id));
+          resolve(result);
+        });
+        setDialogs((current) => [...current, { id, content }]);
       });
-      setDialogs((current) => [...current, { id, content }]);
-    });
-  }, []);
+    },
+    [showToast],
+  );
 
   return (
     <DialogContext value={showDialog}>

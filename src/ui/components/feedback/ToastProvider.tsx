@@ -22,10 +22,10 @@ export interface Toast {
   readonly action?: { readonly label: string; readonly onPress: () => void };
 }
 
-const ToastContext = createContext<((toast: Toast) => void) | null>(null);
+const ToastContext = createContext<((toast: Toast | null) => void) | null>(null);
 
-/** Returns the function that shows a brief message, replacing the current one. */
-export function useToast(): (toast: Toast) => void {
+/** Returns the function that shows a brief message, replacing the current one. Null hides it. */
+export function useToast(): (toast: Toast | null) => void {
   return useRequiredContext(ToastContext, "ToastProvider");
 }
 
