@@ -1,3 +1,4 @@
+import type { Page } from "@playwright/test";
 import { buildPlan, buildRow } from "../../test/support/planBuilders";
 import { getVisibleText, isWide, launchApp, openTab } from "../support/app";
 import { captureScreen } from "../support/captureScreen";
@@ -19,6 +20,11 @@ const PLANS = [
   buildPlan({ id: "foyer", name: "Foyer", rows: [buildRow(SHARPY)] }),
   buildPlan({ id: "empty", name: "Spring tour" }),
 ];
+
+/** A click that DoubleTapGuard intercepts is retried with scrolling, which shifts the tab pager. */
+function markAsSet(page: Page) {
+  return getButton(page, "Mark as set").dispatchEvent("click");
+}
 
 test("Live calculator", async ({ page }) => {
   await launchApp(page);
@@ -46,14 +52,14 @@ test("Live with saved plans", async ({ page }) => {
   await captureScreen(page, "live-empty-plan");
   await pressButton(page, "Close plan");
   await pressButton(page, /^Foyer/);
-  await pressButton(page, "Mark as set");
+  await markAsSet(page);
   await page.getByText("Every unit is set.").waitFor();
   await captureScreen(page, "live-plan-complete");
   await pressButton(page, "Close plan");
 
   await pressButton(page, /^Main stage/);
   for (const tickedCount of [1, 2, 3]) {
-    await pressButton(page, "Mark as set");
+    await markAsSet(page);
     await getVisibleText(page, `${tickedCount} of 25 set`).waitFor();
   }
   await captureScreen(page, "live-plan-unit");
