@@ -25,16 +25,31 @@ test("a favourite of a brand that is not downloaded opens offline", async ({ pag
   await expect(getChannelRow(page, 1)).toBeVisible();
 });
 
-test("a swipe removes a favourite and Undo restores it", async ({ page }) => {
-  await addFavourite(page, "Sharpy");
-  await openTab(page, "Saved");
-  await page.getByRole("button", { name: "Remove Sharpy from Favourites" }).hover();
-  const row = (await getFixtureRow(page, "Sharpy").boundingBox())!;
-  await page.mouse.move(row.x + row.width - 20, row.y + row.height / 2);
-  await page.mouse.down();
-  await page.mouse.move(row.x + 20, row.y + row.height / 2, { steps: 12 });
-  await page.mouse.up();
-  await expect(getVisibleText(page, "No favourites yet")).toBeVisible();
-  await page.getByRole("button", { name: "Undo" }).click();
-  await expect(getFixtureRow(page, "Sharpy")).toBeVisible();
+/** Drags a finger from the row's right end to its left end. */
+async function swipeLeft(page, row) {
+  await row.hover();
+  const { x, y, width, height } = await row.boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const stepCount = 12;
+  for (let step = 0; step <= stepCount; step += 1) {
+    const touchPoints = [{ x: x + 20 + (width - 40) * (1 - step / stepCount), y: y + height / 2 }];
+    await session.send("Input.dispatchTouchEvent", {
+      type: step === 0 ? "touchStart" : "touchMove",
+      touchPoints,
+    });
+  }
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+}
+
+test.describe("on a touch screen", () => {
+  test.use({ hasTouch: true });
+
+  test("a swipe removes a favourite and Undo restores it", async ({ page }) => {
+    await addFavourite(page, "Sharpy");
+    await openTab(page, "Saved");
+    await swipeLeft(page, getFixtureRow(page, "Sharpy"));
+    await expect(getVisibleText(page, "No favourites yet")).toBeVisible();
+    await page.getByRole("button", { name: "Undo" }).click();
+    await expect(getFixtureRow(page, "Sharpy")).toBeVisible();
+  });
 });
