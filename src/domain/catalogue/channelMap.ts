@@ -10,7 +10,7 @@ export const RESOLUTION_LABELS: Readonly<Record<ChannelResolution, string | null
 };
 
 export function createStartAddressSchema(mode: DmxMode): z.ZodType<number, string> {
-  return createIntegerTextSchema(1, getLastStartAddress(mode.footprint));
+  return createIntegerTextSchema(1, getLastStartAddress(mode.footprint), "The mode has to end by 512.");
 }
 
 export function getChannelAddress(channel: Channel, startAddress: number): number {

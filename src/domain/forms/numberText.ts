@@ -1,9 +1,13 @@
 import { z } from "zod";
 import { formatNumber } from "../format/numbers";
 
-/** Parses a form field's text as an integer from `min` to `max`. Every failure has the same message. */
-export function createIntegerTextSchema(min: number, max: number): z.ZodType<number, string> {
-  const message = `Enter a whole number from ${formatNumber(min)} to ${formatNumber(max)}.`;
+/** Parses a form field's text as an integer from `min` to `max`. Every failure has the same message, which ends with `reason`. */
+export function createIntegerTextSchema(
+  min: number,
+  max: number,
+  reason: string = "",
+): z.ZodType<number, string> {
+  const message = `Enter a whole number from ${formatNumber(min)} to ${formatNumber(max)}. ${reason}`.trim();
   return z
     .string()
     .trim()

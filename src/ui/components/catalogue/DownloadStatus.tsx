@@ -15,7 +15,7 @@ const FAILURE_MESSAGES: Readonly<Record<DownloadFailure, string>> = {
   connection: "Can't reach Rigbook. Check your connection and retry.",
   storage_full: "This device's storage is full. Free some space and retry.",
   server: "Rigbook's server is having trouble. Retry in a moment.",
-  interrupted: "Rigbook was closed before the download finished.",
+  interrupted: "The last download didn't finish.",
 };
 
 /** The running or failed download. It goes at the bottom of a screen, so that it moves no control. */
