@@ -1,6 +1,7 @@
 import { act, renderHook, screen } from "@testing-library/react-native";
 import { loadAsync as loadFonts } from "expo-font";
 import { DialogProvider } from "../../../src/ui/components/dialogs/DialogProvider";
+import { ToastProvider } from "../../../src/ui/components/feedback/ToastProvider";
 import { useFixturePicker } from "../../../src/ui/hooks/useFixturePicker";
 import { ServicesContext } from "../../../src/ui/hooks/useServices";
 import { FONT_ASSETS } from "../../../src/ui/theme/fontAssets";
@@ -16,7 +17,9 @@ async function openPicker(method) {
   const { result } = renderHook(useFixturePicker, {
     wrapper: ({ children }) => (
       <ServicesContext value={app}>
-        <DialogProvider>{children}</DialogProvider>
+        <ToastProvider>
+          <DialogProvider>{children}</DialogProvider>
+        </ToastProvider>
       </ServicesContext>
     ),
   });
