@@ -28,13 +28,17 @@ export async function prepareDatabase(environment: ServerEnvironment): Promise<v
 export async function startApiServer(
   environment: ServerEnvironment,
 ): Promise<RunningService & { pid?: number }> {
-  const server = execa(process.execPath, ["--enable-source-maps", "dist/main.js"], {
-    cwd: SERVER_DIRECTORY,
-    env: { LOG_LEVEL: "warn", ...environment },
-    stderr: "inherit",
-    buffer: false,
-    reject: false,
-  });
+  const server = execa(
+    process.execPath,
+    ["--enable-source-maps", "--max-semi-space-size=8", "dist/main.js"],
+    {
+      cwd: SERVER_DIRECTORY,
+      env: { LOG_LEVEL: "warn", ...environment },
+      stderr: "inherit",
+      buffer: false,
+      reject: false,
+    },
+  );
   const port = await new Promise<string>((resolve, reject) => {
     server.stdout.on("data", (chunk: Buffer) => {
       const listeningPort = /Listening on \S+:(\d+)/.exec(chunk.toString())?.[1];

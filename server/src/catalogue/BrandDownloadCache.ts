@@ -8,7 +8,7 @@ import { addEtag, type CachedJson } from "../http/gzippedJson.js";
 import { brandDownloads } from "./catalogueTables.js";
 import { ClockReader } from "./ClockReader.js";
 
-const MAX_CACHED_BYTES = 48 * BYTES_PER_MEGABYTE;
+const MAX_CACHED_BYTES = 32 * BYTES_PER_MEGABYTE;
 
 /** Keeps brand downloads in memory. The key includes the clock, so any process's publication expires them. */
 @Injectable()
