@@ -1,13 +1,13 @@
 import { useMemo, type ReactElement } from "react";
 import { LoadingMessage, StatusMessage } from "../../components/feedback/StatusMessage";
 import { useRemoveFavourite } from "../../hooks/useFavourite";
-import { useObservable } from "../../hooks/useObservable";
+import { useFocusedObservable } from "../../hooks/useFocusedObservable";
 import { useServices } from "../../hooks/useServices";
 import { FindFixtureButton } from "./FindFixtureButton";
 import { SavedFixtureList } from "./SavedFixtureList";
 
 export function FavouritesScreen(): ReactElement {
-  const snapshot = useObservable(useServices().favourites.state);
+  const snapshot = useFocusedObservable(useServices().favourites.state);
   const removeFavourite = useRemoveFavourite();
   const newestFirst = useMemo(
     () =>

@@ -8,7 +8,7 @@ import { StatusMessage } from "../../components/feedback/StatusMessage";
 import { useToast } from "../../components/feedback/ToastProvider";
 import { useAction } from "../../hooks/useAction";
 import { useDialogs } from "../../hooks/useDialogs";
-import { useObservable } from "../../hooks/useObservable";
+import { useFocusedObservable } from "../../hooks/useFocusedObservable";
 import { useServices } from "../../hooks/useServices";
 import { spacing } from "../../theme/theme";
 import { FindFixtureButton } from "./FindFixtureButton";
@@ -16,7 +16,7 @@ import { SavedFixtureList } from "./SavedFixtureList";
 
 export function RecentsScreen(): ReactElement {
   const { recents } = useServices();
-  const views = useObservable(recents.state);
+  const views = useFocusedObservable(recents.state);
   const { confirmAction } = useDialogs();
   const showToast = useToast();
 
